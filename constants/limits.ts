@@ -1,0 +1,12 @@
+/** Text limits count Unicode code points, as the server does. */
+export const MAX_NOTE_LENGTH = 1000;
+export const MAX_TEXT_ANSWER_LENGTH = 2000;
+export const TEXT_SAVE_DELAY_MS = 500;
+
+export const MAX_PHOTOS_PER_QUESTION = 10;
+export const MAX_PHOTO_EDGE_PIXELS = 2048;
+export const PHOTO_JPEG_QUALITY = 0.8;
+export const FAILED_PHOTO_ATTEMPT_COUNT = 5;
+export const LOW_STORAGE_BYTES = 200_000_000;
+
+export const SIGN_IN_CODE_LENGTH = 8;
