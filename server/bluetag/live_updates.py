@@ -1,0 +1,36 @@
+"""Entry point of the Socket.IO process, which runs under gunicorn's gevent worker."""
+
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError
+
+from bluetag import create_base_app, health
+from bluetag.auth.guards import get_access_token_user_id
+from bluetag.events import get_event_channel, get_user_room
+
+MAX_CLIENT_MESSAGE_BYTES = 4096
+
+
+def join_user_room(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    user_id = get_access_token_user_id(token) if isinstance(token, str) else None
+    if user_id is None:
+        raise ConnectionRefusedError("invalid_token")
+    join_room(get_user_room(user_id))
+
+
+def create_socket_app() -> Flask:
+    app = create_base_app()
+    app.register_blueprint(health.blueprint)
+    socket_server = SocketIO(  # type: ignore[call-arg]  # The stubs omit transports.
+        app,
+        async_mode="gevent",
+        message_queue=app.config["REDIS_URL"],
+        channel=get_event_channel(app),
+        transports=["websocket"],
+        # The handshake authenticates with a token and no cookie, so any origin is safe.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+    )
+    socket_server.on_event("connect", join_user_room)
+    return app
