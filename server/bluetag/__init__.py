@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from bluetag.auth.guards import jwt_manager
 from bluetag.auth.rate_limits import limiter
+from bluetag.commands import register_commands
 from bluetag.config import Settings, build_flask_config, load_settings
 from bluetag.database import db
 from bluetag.error_handlers import register_error_handlers
@@ -43,4 +44,5 @@ def create_app(settings: Settings | None = None) -> Flask:
     app.extensions["celery"] = create_celery_app(app)
     app.extensions["event_publisher"] = create_event_publisher(app)
     register_routes(app)
+    register_commands(app)
     return app

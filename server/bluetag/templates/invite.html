@@ -37,7 +37,7 @@
       </svg>
       <h1>Bluetag</h1>
       <p class="introduction">
-        Open the app and sign in {% if email %}as <strong>{{ email }}</strong>{% else %}with the address your project team invited{% endif %}. We will email you a code.
+        Open the app and sign in as <strong>{{ email }}</strong>. We will email you a code.
       </p>
       <a class="button" href="{{ app_url }}">Open Bluetag</a>
       <section>

@@ -1,0 +1,42 @@
+import re
+import unicodedata
+from dataclasses import dataclass
+
+from openpyxl.cell.cell import ERROR_CODES
+
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
+ZERO_WIDTH_SPACE_PATTERN = re.compile(r"[\u200b\ufeff]")
+
+
+@dataclass(frozen=True)
+class InvalidCell:
+    """A cell without usable text. It fails the import only in a column that is read."""
+
+    reason: str
+
+
+CellValue = str | InvalidCell
+
+
+def normalize_text(text: str) -> str:
+    """Compose accents, trim, and replace each run of whitespace with one space."""
+    return " ".join(unicodedata.normalize("NFC", ZERO_WIDTH_SPACE_PATTERN.sub("", text)).split())
+
+
+def get_match_key(text: str) -> str:
+    """Return a key that is equal for texts that differ only in case, spacing or Unicode form."""
+    return normalize_text(unicodedata.normalize("NFKC", text)).casefold()
+
+
+def get_keyword(text: str) -> str:
+    """Reduce a column title or an option to its letters and digits: "Tag #" gives "tagno"."""
+    return "".join(filter(str.isalnum, get_match_key(text).replace("#", "no")))
+
+
+def parse_cell_text(raw_text: str) -> CellValue:
+    text = normalize_text(raw_text)
+    if text in ERROR_CODES:
+        return InvalidCell(f"contains the formula error {text}")
+    if match := CONTROL_CHARACTER_PATTERN.search(text):
+        return InvalidCell(f"contains the control character U+{ord(match[0]):04X}")
+    return text
