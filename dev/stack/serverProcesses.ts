@@ -1,0 +1,109 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { getLoopbackUrl, LOOPBACK_HOST } from './addresses';
+import {
+  type ManagedProcess,
+  type ProcessOptions,
+  startProcess,
+  waitUntilServing,
+} from './childProcess';
+import { SetupError } from './SetupError';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const EXECUTABLE_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv/bin');
+
+const API_ARGUMENTS = ['bluetag:create_app()'];
+const SOCKET_ARGUMENTS = [
+  '--worker-class=gevent',
+  '--workers=1',
+  'bluetag.live_updates:create_socket_app()',
+];
+const WORKER_ARGUMENTS = [
+  '--app=bluetag.worker',
+  '--quiet',
+  'worker',
+  '--pool=solo',
+  '--without-gossip',
+  '--without-mingle',
+];
+
+/** The server's environment variables, by name. */
+export type ServerSettings = Record<string, string>;
+
+interface ServerOptions {
+  settings: ServerSettings;
+  apiPort: number;
+  socketPort: number;
+  stdio: ProcessOptions['stdio'];
+}
+
+export interface ServerProcesses {
+  apiProcessId: number;
+  getOutput(): string;
+  stop(): Promise<void>;
+}
+
+export function checkServerPackages(): void {
+  if (!existsSync(path.join(EXECUTABLE_DIRECTORY, 'gunicorn'))) {
+    throw new SetupError("The server's packages are missing: run `poetry -C server install`.");
+  }
+}
+
+function startExecutable(
+  name: string,
+  args: string[],
+  settings: ServerSettings,
+  stdio: ProcessOptions['stdio'],
+): ManagedProcess {
+  return startProcess({
+    command: [path.join(EXECUTABLE_DIRECTORY, name), ...args],
+    workingDirectory: SERVER_DIRECTORY,
+    environment: settings,
+    stdio,
+  });
+}
+
+/** Runs a Flask command and returns its output. Throws if the exit code is not 0. */
+export async function runFlaskCommand(args: string[], settings: ServerSettings): Promise<string> {
+  const flask = startExecutable('flask', ['--app=bluetag', ...args], settings, 'pipe');
+  const exitCode = await flask.exited;
+  if (exitCode !== 0) {
+    throw new Error(`flask ${args.join(' ')} exited with code ${exitCode}\n${flask.getOutput()}`);
+  }
+  return flask.getOutput();
+}
+
+/** Starts the API, Socket.IO and Celery processes, and waits for the first two to serve. */
+export async function startServerProcesses(options: ServerOptions): Promise<ServerProcesses> {
+  const { settings, apiPort, socketPort, stdio } = options;
+
+  function startGunicorn(port: number, args: string[]): ManagedProcess {
+    // Every gunicorn of one user would otherwise share the default control socket path.
+    const flags = [`--bind=${LOOPBACK_HOST}:${port}`, '--no-control-socket'];
+    if (stdio === 'inherit') flags.push('--log-level=warning');
+    return startExecutable('gunicorn', [...flags, ...args], settings, stdio);
+  }
+
+  const api = startGunicorn(apiPort, API_ARGUMENTS);
+  const socket = startGunicorn(socketPort, SOCKET_ARGUMENTS);
+  const worker = startExecutable('celery', WORKER_ARGUMENTS, settings, stdio);
+  const children = [api, socket, worker];
+
+  async function stop(): Promise<void> {
+    await Promise.all(children.map((child) => child.stop()));
+  }
+
+  try {
+    await waitUntilServing(api, `${getLoopbackUrl(apiPort)}/health`);
+    await waitUntilServing(socket, `${getLoopbackUrl(socketPort)}/health`);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return {
+    apiProcessId: api.processId,
+    getOutput: () => children.map((child) => child.getOutput()).join('\n'),
+    stop,
+  };
+}
