@@ -1,0 +1,74 @@
+import { difference } from 'es-toolkit';
+
+import type { AnswerUpsertItem } from '@/lib/api/types';
+import type { Queryable } from '@/lib/database/Database';
+import { deleteOutboxItems, insertOutboxItem } from '@/lib/outbox/outboxItems';
+import type { UserContext } from '@/lib/session/UserContext';
+
+import { storeAnswer } from './answerRows';
+import {
+  type Answer,
+  type AnswerField,
+  type AnswerItem,
+  type AnswerState,
+  getRevision,
+} from './computeAnswer';
+
+interface EditPlan {
+  /** The field's rejected and unsent items, which the new edit replaces. */
+  replacedItems: AnswerItem[];
+  /** The revision that the user saw and replaced. */
+  baseRevisionId: string | null;
+}
+
+/** Writes one edit's outbox item and the resulting answer. */
+export async function queueAnswerEdit(
+  transaction: Queryable,
+  { user, device }: UserContext,
+  state: AnswerState,
+  field: AnswerField,
+  content: string | null,
+): Promise<Answer> {
+  const { checklistId, questionId } = state;
+  const { replacedItems, baseRevisionId } = planEdit(state, field);
+  await deleteOutboxItems(transaction, replacedItems);
+  const items = difference(state.items, replacedItems);
+
+  // Clearing a first answer that was never sent leaves nothing to send. An item would erase a
+  // concurrent answer by another user.
+  if (content !== null || baseRevisionId !== null) {
+    const capturedAt = device.getCurrentTime().toISOString();
+    const request: AnswerUpsertItem = {
+      id: device.generateUuid(),
+      kind: 'answer_upsert',
+      entityId: state.id ?? device.generateUuid(),
+      payload: {
+        checklistId,
+        questionId,
+        field,
+        content,
+        baseRevisionId,
+        answeredBy: user.id,
+        capturedAt,
+      },
+    };
+    items.push(await insertOutboxItem(transaction, request, capturedAt));
+  }
+  return storeAnswer(transaction, { ...state, items });
+}
+
+function planEdit(state: AnswerState, field: AnswerField): EditPlan {
+  const fieldItems = state.items.filter((item) => item.payload.field === field);
+  const replacedItems = fieldItems.filter(
+    (item) => item.state === 'rejected' || item.attempts === 0,
+  );
+  const lastPendingItem = fieldItems.filter((item) => item.state === 'pending').at(-1);
+
+  if (!lastPendingItem) {
+    return { replacedItems, baseRevisionId: getRevision(state.serverContent, field)?.id ?? null };
+  }
+  if (lastPendingItem.attempts === 0) {
+    return { replacedItems, baseRevisionId: lastPendingItem.payload.baseRevisionId };
+  }
+  return { replacedItems, baseRevisionId: lastPendingItem.id };
+}

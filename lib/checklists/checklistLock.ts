@@ -1,0 +1,44 @@
+import type { Queryable } from '@/lib/database/Database';
+
+export type ChecklistStatus = 'open' | 'submitted_pending' | 'submitted_recorded';
+
+/** The reason why a checklist is read-only. */
+export type ChecklistLock = Exclude<ChecklistStatus, 'open'> | 'deleted' | 'access_removed';
+
+export const SHARED_PROJECT_IDS_SQL = 'SELECT value FROM pull_state, json_each(projectIds)';
+
+const HAS_PENDING_SUBMIT_SQL = `checklists.id IN (
+  SELECT checklistId FROM outbox WHERE kind = 'submit' AND state = 'pending')`;
+
+export const CHECKLIST_STATUS_SQL = `iif(
+  ${HAS_PENDING_SUBMIT_SQL}, 'submitted_pending', checklists.status)`;
+
+export const CHECKLIST_LOCK_SQL = `CASE
+  WHEN ${HAS_PENDING_SUBMIT_SQL} THEN 'submitted_pending'
+  WHEN checklists.projectId NOT IN (${SHARED_PROJECT_IDS_SQL}) THEN 'access_removed'
+  WHEN checklists.deleted THEN 'deleted'
+  ELSE nullif(checklists.status, 'open') END`;
+
+export class ChecklistLockedError extends Error {
+  name = 'ChecklistLockedError';
+
+  constructor(checklistId: string, lock: ChecklistLock) {
+    super(`checklist ${checklistId} is read-only: ${lock}`);
+  }
+}
+
+export async function getChecklistLock(
+  database: Queryable,
+  checklistId: string,
+): Promise<ChecklistLock | null> {
+  const [row] = await database.query<{ lock: ChecklistLock | null }>(
+    `SELECT ${CHECKLIST_LOCK_SQL} AS lock FROM checklists WHERE id = ?`,
+    [checklistId],
+  );
+  return row ? row.lock : 'deleted';
+}
+
+export async function assertEditable(transaction: Queryable, checklistId: string): Promise<void> {
+  const lock = await getChecklistLock(transaction, checklistId);
+  if (lock) throw new ChecklistLockedError(checklistId, lock);
+}

@@ -1,0 +1,33 @@
+import dayjs from 'dayjs';
+
+const CLOCK_FORMAT = 'h:mm A';
+
+/** Returns "9:41 AM" for today, and otherwise "yesterday", "Jan 5" or "Jan 5, 2026". */
+export function formatShortTime(time: string, currentTime = new Date()): string {
+  const isToday = dayjs(time).isSame(currentTime, 'day');
+  return isToday ? dayjs(time).format(CLOCK_FORMAT) : formatDay(time, currentTime);
+}
+
+/** Returns "today at 9:41 AM", "yesterday at 9:41 AM" or "Jan 5 at 9:41 AM". */
+export function formatDateTime(time: string, currentTime = new Date()): string {
+  return `${formatDay(time, currentTime)} at ${dayjs(time).format(CLOCK_FORMAT)}`;
+}
+
+/** Returns "820 KB", "4.2 MB" or "1.3 GB", in the decimal units that system settings use. */
+export function formatBytes(byteCount: number): string {
+  if (byteCount >= 1e9) return `${(byteCount / 1e9).toFixed(1)} GB`;
+  if (byteCount >= 1e6) return `${(byteCount / 1e6).toFixed(1)} MB`;
+  return `${Math.round(byteCount / 1e3)} KB`;
+}
+
+/** Returns "1 photo" or "2 photos". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function formatDay(time: string, currentTime: Date): string {
+  const date = dayjs(time);
+  if (date.isSame(currentTime, 'day')) return 'today';
+  if (date.add(1, 'day').isSame(currentTime, 'day')) return 'yesterday';
+  return date.format(date.isSame(currentTime, 'year') ? 'MMM D' : 'MMM D, YYYY');
+}

@@ -1,0 +1,57 @@
+import { SHARED_PROJECT_IDS_SQL } from '@/lib/checklists/checklistLock';
+import { CHECKLIST_TABLES_SQL } from '@/lib/checklists/checklistSummaries';
+import type { Queryable } from '@/lib/database/Database';
+import type { SqlValue } from '@/lib/device/SqliteDriver';
+
+const IS_REMOVABLE_CHECKLIST_SQL = `deleted
+  AND NOT EXISTS (SELECT 1 FROM outbox WHERE checklistId = checklists.id)`;
+
+/**
+ * Removes each unshared project and deleted checklist that has no outbox items left, and leaves a
+ * notice. Templates and reference images stay: other projects can use them without a new pull.
+ */
+export async function removeInaccessibleData(transaction: Queryable): Promise<void> {
+  await removeUnsharedProjects(transaction);
+  await removeDeletedChecklists(transaction);
+}
+
+async function removeUnsharedProjects(transaction: Queryable): Promise<void> {
+  const projects = await transaction.query<{ id: string; name: string }>(
+    `DELETE FROM projects
+     WHERE id NOT IN (${SHARED_PROJECT_IDS_SQL}) AND NOT EXISTS (
+       SELECT 1 FROM outbox JOIN checklists ON checklists.id = checklistId
+       WHERE projectId = projects.id)
+     RETURNING id, name`,
+  );
+  for (const { id, name } of projects) {
+    await deleteChecklists(transaction, 'projectId = ?', [id]);
+    await transaction.query('DELETE FROM equipment WHERE projectId = ?', [id]);
+    await transaction.query("INSERT INTO notices (kind, name) VALUES ('project_removed', ?)", [
+      name,
+    ]);
+  }
+}
+
+async function removeDeletedChecklists(transaction: Queryable): Promise<void> {
+  await transaction.query(
+    `INSERT INTO notices (kind, name)
+     SELECT 'checklist_deleted', equipment.tag || ' ' || templates.title
+     FROM ${CHECKLIST_TABLES_SQL} WHERE ${IS_REMOVABLE_CHECKLIST_SQL}`,
+  );
+  await deleteChecklists(transaction, IS_REMOVABLE_CHECKLIST_SQL);
+}
+
+/** Deletes the checklists that match the SQL `condition`, with their answers and photos. */
+export async function deleteChecklists(
+  transaction: Queryable,
+  condition: string,
+  parameters: SqlValue[] = [],
+): Promise<void> {
+  for (const table of ['answers', 'photos']) {
+    await transaction.query(
+      `DELETE FROM ${table} WHERE checklistId IN (SELECT id FROM checklists WHERE ${condition})`,
+      parameters,
+    );
+  }
+  await transaction.query(`DELETE FROM checklists WHERE ${condition}`, parameters);
+}

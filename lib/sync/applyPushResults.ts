@@ -1,0 +1,48 @@
+import { zip } from 'es-toolkit';
+
+import type { OutboxResult } from '@/lib/api/types';
+import type { Queryable } from '@/lib/database/Database';
+import { deleteOutboxItems, getChecklistIds, type OutboxItem } from '@/lib/outbox/outboxItems';
+import { rejectItem } from '@/lib/outbox/rejectItem';
+
+import { applyRecords, type ServerRecords } from './applyRecords';
+
+/** `results` holds one result for each of `items`, in order. Returns the affected checklist ids. */
+export async function applyPushResults(
+  transaction: Queryable,
+  items: OutboxItem[],
+  results: OutboxResult[],
+): Promise<string[]> {
+  const acceptedItems: OutboxItem[] = [];
+  for (const [item, result] of zip(items, results)) {
+    if (!('code' in result)) {
+      acceptedItems.push(item);
+      continue;
+    }
+    const isRequeued =
+      result.code === 'photo_not_uploaded' && (await requeueUpload(transaction, item.entityId));
+    if (!isRequeued) await rejectItem(transaction, item, result);
+  }
+  // Deleted after the rejections, which need to see the later items that replace them.
+  await deleteOutboxItems(transaction, acceptedItems);
+  return applyRecords(transaction, groupRecords(results), getChecklistIds(items));
+}
+
+/** The server removes uploads whose metadata stays away too long. False for a deleted photo. */
+async function requeueUpload(transaction: Queryable, photoId: string): Promise<boolean> {
+  const rows = await transaction.query(
+    `UPDATE photos SET uploadState = 'queued', attempts = attempts + 1
+     WHERE id = ? AND NOT deleted RETURNING id`,
+    [photoId],
+  );
+  return rows.length > 0;
+}
+
+function groupRecords(results: OutboxResult[]): ServerRecords {
+  const records = results.flatMap((result) => result.record ?? []);
+  return {
+    checklists: records.filter((record) => 'templateId' in record),
+    answers: records.filter((record) => 'valueRevisionId' in record),
+    photos: records.filter((record) => 'takenBy' in record),
+  };
+}

@@ -1,0 +1,109 @@
+import type {
+  AnswerRecord,
+  ChecklistRecord,
+  EquipmentRecord,
+  PhotoRecord,
+  ProjectRecord,
+  QuestionRecord,
+  ReferenceImageRecord,
+  SectionRecord,
+  TemplateRecord,
+  UserRecord,
+} from '@/lib/api/types';
+import type { UpsertTarget } from '@/lib/database/upsertRows';
+
+interface TemplateKey {
+  templateId: string;
+  templateVersion: number;
+}
+
+export const USERS: UpsertTarget<UserRecord> = {
+  table: 'users',
+  keyColumns: ['id'],
+  valueColumns: ['displayName'],
+};
+
+export const PROJECTS: UpsertTarget<ProjectRecord> = {
+  table: 'projects',
+  keyColumns: ['id'],
+  valueColumns: ['name', 'site', 'memberIds', 'updatedAt'],
+};
+
+export const EQUIPMENT: UpsertTarget<EquipmentRecord> = {
+  table: 'equipment',
+  keyColumns: ['id'],
+  valueColumns: ['projectId', 'tag', 'name', 'equipmentType', 'location'],
+};
+
+export const TEMPLATES: UpsertTarget<TemplateRecord> = {
+  table: 'templates',
+  keyColumns: ['id', 'version'],
+  valueColumns: ['title', 'kind', 'equipmentType'],
+};
+
+export const SECTIONS: UpsertTarget<SectionRecord & TemplateKey> = {
+  table: 'sections',
+  keyColumns: ['templateId', 'templateVersion', 'id'],
+  valueColumns: ['title', 'order'],
+};
+
+export const QUESTIONS: UpsertTarget<QuestionRecord & TemplateKey & { sectionId: string }> = {
+  table: 'questions',
+  keyColumns: ['templateId', 'templateVersion', 'id'],
+  valueColumns: ['sectionId', 'text', 'type', 'required', 'order', 'referenceImageIds'],
+};
+
+export const REFERENCE_IMAGES: UpsertTarget<ReferenceImageRecord> = {
+  table: 'reference_images',
+  keyColumns: ['id'],
+  valueColumns: ['remotePath', 'sha256', 'mediaType'],
+};
+
+export const CHECKLISTS: UpsertTarget<ChecklistRecord> = {
+  table: 'checklists',
+  keyColumns: ['id'],
+  valueColumns: [
+    'projectId',
+    'equipmentId',
+    'templateId',
+    'templateVersion',
+    'status',
+    'submittedBy',
+    'submittedAtLocal',
+    'recordedAtServer',
+    'deleted',
+  ],
+};
+
+export const ANSWERS: UpsertTarget<AnswerRecord> = {
+  table: 'answers',
+  keyColumns: ['checklistId', 'questionId'],
+  valueColumns: [
+    'id',
+    'value',
+    'answeredBy',
+    'capturedAt',
+    'valueRevisionId',
+    'replacedRevision',
+    'note',
+    'noteAuthorId',
+    'noteCapturedAt',
+    'noteRevisionId',
+  ],
+  resetColumns: ['syncState', 'rejectReason', 'serverContent'],
+};
+
+export const PHOTOS: UpsertTarget<PhotoRecord> = {
+  table: 'photos',
+  keyColumns: ['id'],
+  valueColumns: [
+    'checklistId',
+    'questionId',
+    'remotePath',
+    'sizeBytes',
+    'sha256',
+    'takenBy',
+    'capturedAt',
+  ],
+  resetColumns: ['uploadState'],
+};
