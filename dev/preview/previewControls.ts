@@ -1,0 +1,22 @@
+import { getErrorReports } from './fakes/fakeCrashReporter';
+import { emitEvent } from './previewEvents';
+import { getSettings, updateSettings } from './previewSettings';
+
+/** Drives the simulated device. The panel and the end-to-end tests both use it. */
+export const previewControls = {
+  getSettings,
+  updateSettings,
+  getErrorReports,
+  /** Has no effect unless the scanner is open. */
+  scanBarcode: (text: string): void => emitEvent('scan', text),
+  openLink: (url: string): void => emitEvent('link', url),
+  runBackgroundTask: (): void => emitEvent('backgroundTask', null),
+};
+
+export type PreviewControls = typeof previewControls;
+
+declare global {
+  interface Window {
+    previewControls: PreviewControls;
+  }
+}
