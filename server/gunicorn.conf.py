@@ -13,3 +13,5 @@ keepalive = 75
 limit_request_line = 8190
 # gunicorn's access log holds URLs, and so email addresses. bluetag.logs writes one without.
 accesslog = None
+# The API and the Socket.IO process would compete for the same default socket path.
+control_socket_disable = True

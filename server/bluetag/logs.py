@@ -2,6 +2,7 @@
 
 import logging
 import time
+from smtplib import SMTPResponseException
 
 from flask import Flask, Response, g, request
 from sqlalchemy.exc import DBAPIError
@@ -14,8 +15,8 @@ def describe_exception(error: BaseException) -> str:
     name = type(error).__name__
     if isinstance(error, DBAPIError):
         return f"{name} ({type(error.orig).__name__})"
-    if isinstance(error, OSError) and error.errno:
-        return f"{name} (code {error.errno})"
+    if isinstance(error, SMTPResponseException):
+        return f"{name} (code {error.smtp_code})"
     return name
 
 

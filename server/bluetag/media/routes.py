@@ -6,7 +6,7 @@ from spectree import Response
 from bluetag.api import api
 from bluetag.auth.guards import require_access_token
 from bluetag.errors import ApiError
-from bluetag.media.images import receive_image
+from bluetag.media.images import receive_image, require_allowed_size
 from bluetag.media.photos import get_shared_photo, store_photo
 from bluetag.media.reference_images import get_shared_reference_image
 from bluetag.media.schemas import PhotoAcceptance, PhotoRejection, PhotoUploadQuery
@@ -32,6 +32,8 @@ def upload_photo(
 ) -> PhotoAcceptance | tuple[PhotoRejection, int]:
     """Store a photo's JPEG bytes. An incomplete body is a 400, which the device retries."""
     try:
+        # Checked before request.stream, whose own size limit raises an error without photoId.
+        require_allowed_size(request.content_length or 0)
         with receive_image(request.stream, ["JPEG"], request.content_length, query.sha256) as image:
             store_photo(get_jwt_identity(), photo_id, query.checklist_id, image)
     except ApiError as error:
