@@ -1,0 +1,94 @@
+from bluetag.projects.tasks import send_pending_invitations
+from tests.factories import add_member, create_project, remove_member
+from tests.support.clients import get_outcome
+from tests.support.smtp import get_mail_body
+
+EMAIL = "kim+site@example.com"
+
+
+def test_new_member_is_mailed_a_link_in_text_and_html(integration_client, project, mailbox):
+    add_member(integration_client, EMAIL)
+
+    [message] = mailbox
+    expected_url = "https://bluetag.example.com/invite?email=kim%2Bsite%40example.com"
+    assert message["To"] == EMAIL
+    assert expected_url in get_mail_body(message, "plain")
+    assert expected_url in get_mail_body(message, "html")
+
+
+def test_existing_member_is_not_invited_again(integration_client, member, mailbox):
+    account = add_member(integration_client, member.email.upper())
+
+    assert (account["id"], mailbox) == (member.id, [])
+
+
+def test_line_break_in_a_project_name_adds_no_mail_header(integration_client, mailbox):
+    create_project(integration_client, name="Clínica\r\nBcc: other@example.com")
+
+    add_member(integration_client, EMAIL)
+
+    assert mailbox[0]["Bcc"] is None
+    assert "Clínica Bcc: other@example.com" in mailbox[0]["Subject"]
+
+
+def test_invitation_is_sent_once_after_an_smtp_outage(integration_client, project, smtp_server):
+    smtp_server.is_rejecting = True
+    add_member(integration_client, EMAIL)
+    smtp_server.is_rejecting = False
+
+    send_pending_invitations()
+    send_pending_invitations()
+
+    assert [message["To"] for message in smtp_server.messages] == [EMAIL]
+
+
+def test_pending_invitation_of_a_removed_member_is_not_sent(
+    integration_client, project, smtp_server
+):
+    smtp_server.is_rejecting = True
+    add_member(integration_client, EMAIL)
+    remove_member(integration_client, EMAIL)
+    smtp_server.is_rejecting = False
+
+    send_pending_invitations()
+
+    assert smtp_server.messages == []
+
+
+def test_new_display_name_reaches_the_users_other_projects(
+    integration_client, member, teammate, non_member
+):
+    cursor = teammate.get_latest_cursor()
+
+    add_member(integration_client, member.email, "Dana Reyes", "project-2")
+
+    assert {"id": member.id, "displayName": "Dana Reyes"} in teammate.pull_page(cursor)["users"]
+
+
+def test_removing_a_non_member_changes_nothing(integration_client, member):
+    cursor = member.get_latest_cursor()
+
+    remove_member(integration_client, EMAIL)
+
+    assert member.get_latest_cursor() == cursor
+
+
+def test_invalid_member_email_is_400(integration_client, project):
+    response = integration_client.put(
+        "/integration/projects/project-1/members/kim", json={"displayName": "Kim Novak"}
+    )
+
+    assert get_outcome(response) == (400, "invalid_request")
+
+
+def test_invite_page_links_to_the_app_with_the_email(client):
+    response = client.get("/invite", query_string={"email": EMAIL})
+
+    assert 'href="bluetag://sign-in?email=kim%2Bsite%40example.com"' in response.text
+
+
+def test_invite_page_omits_text_that_is_not_an_email(client):
+    response = client.get("/invite", query_string={"email": "<b>Call 555-0100</b>"})
+
+    assert response.status_code == 200
+    assert "555-0100" not in response.text
