@@ -1,5 +1,6 @@
 export { type ApiClient, createApiClient, type SignInResult } from './apiClient';
 export type { MailCatcher, MailMessage } from './mailCatcher';
+export { fetchProjectResults, type ProjectResults } from './projectResults';
 export type { Fault, FaultRule } from './proxy/faults';
 export type { PanelState, TestLogin } from './proxy/panelRouter';
 export type { RequestLogEntry } from './proxy/requestLog';

@@ -1,0 +1,4 @@
+export * from './logins';
+export * from './projects';
+export { seedDemoData } from './seedDemoData';
+export * from './templates';
