@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SyncRefreshControl } from '@/components/SyncRefreshControl';
+import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { useBottomInset } from '@/components/ui/useBottomInset';
+import { SPACING } from '@/constants/theme';
+import { useOverviewQuery } from '@/hooks/useOverviewQuery';
+import { listAttentionChecklistIds } from '@/lib/outbox/listAttentionChecklistIds';
+import type { ChecklistIndex } from '@/lib/projects/checklistIndex';
+import { filterChecklists, type ListCriteria } from '@/lib/projects/filterChecklists';
+
+import { AccessRemovedBanner } from './AccessRemovedBanner';
+import { ChecklistRow } from './ChecklistRow';
+import { EmptyList } from './EmptyList';
+import { FilterBar } from './FilterBar';
+import { FilterSummary } from './FilterSummary';
+import { GroupHeader } from './GroupHeader';
+import { buildListItems, getHeaderIndices, type ListItem } from './listItems';
+import { useGroupExpansion } from './useGroupExpansion';
+
+interface ChecklistListProps {
+  index: ChecklistIndex;
+  criteria: ListCriteria;
+  isShared: boolean;
+  onChangeCriteria: (changes: Partial<ListCriteria>) => void;
+}
+
+export function ChecklistList({
+  index,
+  criteria,
+  isShared,
+  onChangeCriteria,
+}: ChecklistListProps): ReactElement {
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const attentionIds = useOverviewQuery(['attentionChecklistIds'], ({ database }) =>
+    listAttentionChecklistIds(database),
+  );
+  const query = criteria.query.trim();
+  const { expandedByType, setExpanded } = useGroupExpansion(query);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [criteria]);
+
+  const { groups, hiddenCount } = filterChecklists(index, criteria);
+  const items = buildListItems(groups, expandedByType, query !== '');
+
+  function openChecklist(checklistId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('Checklist', { checklistId, listCriteria: criteria });
+  }
+
+  function renderItem({
+    item,
+    index: itemIndex,
+    target,
+  }: ListRenderItemInfo<ListItem>): ReactElement {
+    if (item.type === 'header') {
+      const handleToggle = async (): Promise<void> => {
+        // Without this scroll, collapsing a group from its middle would skip the groups after it.
+        if (target === 'StickyHeader') await listRef.current?.scrollToIndex({ index: itemIndex });
+        setExpanded(item.group.equipmentType, !item.isExpanded);
+      };
+      return <GroupHeader group={item.group} isExpanded={item.isExpanded} onPress={handleToggle} />;
+    }
+
+    const { checklist, isFirst, isLast } = item;
+    return (
+      <View style={[styles.row, isLast && styles.lastRow]}>
+        <RowGroupItem isFirst={isFirst} isLast={isLast}>
+          <ChecklistRow
+            checklist={checklist}
+            needsAttention={attentionIds?.includes(checklist.id) ?? false}
+            onPress={() => openChecklist(checklist.id)}
+          />
+        </RowGroupItem>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="checklist-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      stickyHeaderIndices={getHeaderIndices(items)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={{ paddingBottom: SPACING.lg + bottomInset }}
+      ListHeaderComponent={
+        <>
+          {!isShared && <AccessRemovedBanner />}
+          <FilterBar criteria={criteria} locations={index.locations} onChange={onChangeCriteria} />
+          <FilterSummary
+            criteria={criteria}
+            hiddenCount={hiddenCount}
+            onChange={onChangeCriteria}
+          />
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyList
+          index={index}
+          criteria={criteria}
+          hiddenCount={hiddenCount}
+          onChange={onChangeCriteria}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg },
+  lastRow: { paddingBottom: SPACING.sm },
+});
