@@ -10,12 +10,15 @@ const MAX_OUTPUT_LENGTH = 200_000;
 // a crash or SIGKILL, the subshell kills the command's whole process group.
 const SUPERVISOR_SCRIPT = '(read -r _ <&3; kill -s KILL 0) & exec "$@" 3<&-';
 
-export interface ProcessOptions {
+export type OutputListener = (text: string) => void;
+
+interface ProcessOptions {
   command: string[];
   workingDirectory: string;
   environment: Record<string, string>;
   /** `inherit` connects the process to the terminal; `pipe` captures its output. */
   stdio: 'inherit' | 'pipe';
+  onOutput?: OutputListener;
 }
 
 export interface ManagedProcess {
@@ -41,7 +44,10 @@ export function startProcess(options: ProcessOptions): ManagedProcess {
 
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream?.on('data', (chunk) => (output = `${output}${chunk}`.slice(-MAX_OUTPUT_LENGTH)));
+    stream?.setEncoding('utf8').on('data', (text: string) => {
+      output = (output + text).slice(-MAX_OUTPUT_LENGTH);
+      options.onOutput?.(text);
+    });
   }
 
   const killProcessGroup = (): void => void child.stdio[3]?.destroy();

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { getLoopbackUrl, LOOPBACK_HOST } from './addresses';
 import {
   type ManagedProcess,
-  type ProcessOptions,
+  type OutputListener,
   startProcess,
   waitUntilServing,
 } from './childProcess';
@@ -35,7 +35,7 @@ interface ServerOptions {
   settings: ServerSettings;
   apiPort: number;
   socketPort: number;
-  stdio: ProcessOptions['stdio'];
+  onOutput?: OutputListener;
 }
 
 export interface ServerProcesses {
@@ -54,19 +54,20 @@ function startExecutable(
   name: string,
   args: string[],
   settings: ServerSettings,
-  stdio: ProcessOptions['stdio'],
+  onOutput?: OutputListener,
 ): ManagedProcess {
   return startProcess({
     command: [path.join(EXECUTABLE_DIRECTORY, name), ...args],
     workingDirectory: SERVER_DIRECTORY,
     environment: settings,
-    stdio,
+    stdio: 'pipe',
+    onOutput,
   });
 }
 
 /** Runs a Flask command and returns its output. Throws if the exit code is not 0. */
 export async function runFlaskCommand(args: string[], settings: ServerSettings): Promise<string> {
-  const flask = startExecutable('flask', ['--app=bluetag', ...args], settings, 'pipe');
+  const flask = startExecutable('flask', ['--app=bluetag', ...args], settings);
   const exitCode = await flask.exited;
   if (exitCode !== 0) {
     throw new Error(`flask ${args.join(' ')} exited with code ${exitCode}\n${flask.getOutput()}`);
@@ -76,18 +77,17 @@ export async function runFlaskCommand(args: string[], settings: ServerSettings):
 
 /** Starts the API, Socket.IO and Celery processes, and waits for the first two to serve. */
 export async function startServerProcesses(options: ServerOptions): Promise<ServerProcesses> {
-  const { settings, apiPort, socketPort, stdio } = options;
+  const { settings, apiPort, socketPort, onOutput } = options;
 
   function startGunicorn(port: number, args: string[]): ManagedProcess {
     // Every gunicorn of one user would otherwise share the default control socket path.
     const flags = [`--bind=${LOOPBACK_HOST}:${port}`, '--no-control-socket'];
-    if (stdio === 'inherit') flags.push('--log-level=warning');
-    return startExecutable('gunicorn', [...flags, ...args], settings, stdio);
+    return startExecutable('gunicorn', [...flags, ...args], settings, onOutput);
   }
 
   const api = startGunicorn(apiPort, API_ARGUMENTS);
   const socket = startGunicorn(socketPort, SOCKET_ARGUMENTS);
-  const worker = startExecutable('celery', WORKER_ARGUMENTS, settings, stdio);
+  const worker = startExecutable('celery', WORKER_ARGUMENTS, settings, onOutput);
   const children = [api, socket, worker];
 
   async function stop(): Promise<void> {

@@ -4,6 +4,7 @@ import getPort from 'get-port';
 
 import { getLoopbackUrl, LOOPBACK_HOST } from './addresses';
 import { type ApiClient, createApiClient, signIn, type SignInResult } from './apiClient';
+import type { OutputListener } from './childProcess';
 import { type MailCatcher, startMailCatcher } from './mailCatcher';
 import type { TestLogin } from './proxy/panelRouter';
 import { type FaultProxy, startFaultProxy } from './proxy/startFaultProxy';
@@ -24,8 +25,7 @@ export interface StackOptions {
   proxyPort?: number;
   /** The accounts that the preview's panel lists. */
   logins?: TestLogin[];
-  /** `inherit` prints the server's output. The default keeps it for `getServerOutput`. */
-  stdio?: 'inherit' | 'pipe';
+  onServerOutput?: OutputListener;
 }
 
 export interface Stack {
@@ -72,7 +72,7 @@ function createDefaultSettings(publicUrl: string, mailPort: number): ServerSetti
 
 /** Migrates the database, then starts the server's processes, the mail catcher and the proxy. */
 export async function startStack(options: StackOptions): Promise<Stack> {
-  const { host = LOOPBACK_HOST, proxyPort = 0, logins = [], stdio = 'pipe' } = options;
+  const { host = LOOPBACK_HOST, proxyPort = 0, logins = [] } = options;
   checkServerPackages();
   await using startupCleanup = new AsyncDisposableStack();
 
@@ -94,7 +94,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   startupCleanup.defer(proxy.stop);
 
   const settings = { ...createDefaultSettings(proxy.url, mail.port), ...options.settings };
-  const serverOptions = { settings, apiPort, socketPort, stdio };
+  const serverOptions = { settings, apiPort, socketPort, onOutput: options.onServerOutput };
   await runFlaskCommand(['db', 'upgrade'], settings);
   let server = await startServerProcesses(serverOptions);
   startupCleanup.defer(() => server.stop());
