@@ -7,7 +7,8 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const APPLICATION_ID = 'app.bluetag';
 
-/** The `background` tokens of constants/theme.ts, which imports React Native and cannot load here. */
+// These repeat tokens of constants/theme.ts, which imports React Native and cannot load here.
+const PRIMARY_COLOR = '#005CE6';
 const BACKGROUND_COLORS = { light: '#F3F5F9', dark: '#0B1220' };
 
 const PLUGINS: Plugins = [
@@ -30,6 +31,7 @@ const PLUGINS: Plugins = [
     },
   ],
   'expo-background-task',
+  './plugins/withoutBackgroundFetch',
   '@react-native-vector-icons/material-design-icons',
 ];
 
@@ -53,6 +55,7 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: PRIMARY_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
