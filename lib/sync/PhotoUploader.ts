@@ -23,14 +23,12 @@ export function createPhotoUploader(context: UserContext, requestSync: () => voi
   const claimMutex = new Mutex();
   let isStopped = false;
 
-  function startUploads(): Promise<void> {
+  function startNextUpload(): Promise<void> {
     return claimMutex.runExclusive(async () => {
-      while (!isStopped && activeUploads.size < MAX_CONCURRENT_UPLOADS) {
-        const excludedIds = [...activeUploads.keys(), ...retryTimers.keys()];
-        const photo = await claimNextPhoto(context.database, excludedIds);
-        if (!photo) return;
-        activeUploads.set(photo.id, runUpload(photo));
-      }
+      if (isStopped || activeUploads.size >= MAX_CONCURRENT_UPLOADS) return;
+      const excludedIds = [...activeUploads.keys(), ...retryTimers.keys()];
+      const photo = await claimNextPhoto(context.database, excludedIds);
+      if (photo) activeUploads.set(photo.id, runUpload(photo));
     });
   }
 
@@ -39,7 +37,7 @@ export function createPhotoUploader(context: UserContext, requestSync: () => voi
     activeUploads.delete(photo.id);
     // After a failure the slot stays free until a pull succeeds, so a lost connection does not
     // cost every queued photo an attempt.
-    if (isFinished) startUploads().catch(reportStorageError);
+    if (isFinished) startNextUpload().catch(reportStorageError);
     else scheduleRetry(photo);
     requestSync();
   }
@@ -65,7 +63,9 @@ export function createPhotoUploader(context: UserContext, requestSync: () => voi
   }
 
   return {
-    startUploads,
+    async startUploads() {
+      await Promise.all(Array.from({ length: MAX_CONCURRENT_UPLOADS }, startNextUpload));
+    },
     clearRetryDelays,
     getActiveUploads: () => [...activeUploads.values()],
     async stop() {

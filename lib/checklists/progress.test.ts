@@ -1,0 +1,38 @@
+import { saveAnswer } from '@/lib/answers/saveAnswer';
+import { CHECKLIST_ID, saveValue } from '@/tests/support/session/sessionActions';
+import { createSyncedSession } from '@/tests/support/session/testSession';
+
+import { getChecklist } from './getChecklist';
+import { getProgressFraction } from './progress';
+
+test.each([
+  ['Yes', 1, 'doors', 'value', 'yes'],
+  ['No', 1, 'doors', 'value', 'no'],
+  ['N/A', 1, 'doors', 'value', 'na'],
+  ['text', 1, 'amps', 'value', '12 A'],
+  ['blank text', 0, 'amps', 'value', ' \n'],
+  ['a note', 0, 'doors', 'note', 'Torn'],
+  ['an optional answer', 0, 'spare', 'value', 'yes'],
+])('%s counts as %i of 4', async (_, answeredCount, questionId, field, content) => {
+  const { session } = await createSyncedSession();
+
+  await saveAnswer(session, { checklistId: CHECKLIST_ID, questionId, field, content });
+
+  expect(await getChecklist(session.database, CHECKLIST_ID)).toMatchObject({
+    answeredCount,
+    requiredCount: 4,
+  });
+});
+
+test('the typed word "no" is not a No answer', async () => {
+  const { session } = await createSyncedSession();
+
+  await saveValue(session, 'amps', 'no');
+  await saveValue(session, 'spare', 'no');
+
+  expect((await getChecklist(session.database, CHECKLIST_ID)).noCount).toBe(1);
+});
+
+test('a checklist without required questions is complete', () => {
+  expect(getProgressFraction({ answeredCount: 0, requiredCount: 0 })).toBe(1);
+});
