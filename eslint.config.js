@@ -25,12 +25,12 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.dev', 'android', 'ios', 'server', '**/*.generated.ts']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
