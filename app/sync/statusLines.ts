@@ -1,0 +1,31 @@
+import { compact } from 'es-toolkit';
+
+import { SYNC_FAILURE_MESSAGES } from '@/components/syncFailureMessages';
+import { formatCount, formatDateTime, formatShortTime } from '@/lib/formatting';
+import type { SyncState } from '@/lib/sync/SyncState';
+import type { SyncCounts } from '@/lib/sync/syncStatus';
+
+/** Returns the sentences beneath the status. */
+export function getStatusLines(state: SyncState, counts: SyncCounts): string[] {
+  const { pendingCount, missingImageCount, lastSyncAt } = counts;
+  return compact([
+    ...getConnectionLines(state),
+    pendingCount > 0 && 'Everything is saved on this phone.',
+    missingImageCount > 0 &&
+      `${formatCount(missingImageCount, 'reference image')} not downloaded yet.`,
+    lastSyncAt ? `Last synced ${formatDateTime(lastSyncAt)}.` : 'Not synced yet.',
+  ]);
+}
+
+function getConnectionLines({ isOnline, failure, nextRetryAt }: SyncState): string[] {
+  if (failure === 'session_expired') return [SYNC_FAILURE_MESSAGES[failure]];
+  if (!isOnline) return ['Offline. Syncs when you reconnect.'];
+  if (failure === null) return [];
+  // The second line stays during the retry, so that the buttons below do not move.
+  return [
+    SYNC_FAILURE_MESSAGES[failure],
+    nextRetryAt
+      ? `Trying again at ${formatShortTime(nextRetryAt, new Date(nextRetryAt))}.`
+      : 'Trying again now.',
+  ];
+}
