@@ -4,7 +4,7 @@ import type { Question } from '@/lib/checklists/sections';
 
 export const CHOICE_LABELS: Record<Choice, string> = { yes: 'Yes', no: 'No', na: 'N/A' };
 
-const EMPTY_LABELS: Record<AnswerField, string> = { value: 'Not answered', note: 'No note' };
+export const EMPTY_LABELS: Record<AnswerField, string> = { value: 'Not answered', note: 'No note' };
 
 /** Returns the label of a value or a note. Typed text is returned unchanged, even if it is "no". */
 export function formatAnswerContent(

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { useUserName } from '@/hooks/useUserName';
+import type { Revision } from '@/lib/answers/computeAnswer';
+import { formatShortTime } from '@/lib/formatting';
+
+import { Text } from './ui/Text';
+
+interface AttributionProps {
+  revision: Revision;
+  prefix?: string;
+}
+
+/** The author and capture time of a value or a note. */
+export function Attribution({ revision, prefix }: AttributionProps): ReactElement {
+  const authorName = useUserName(revision.authorId);
+
+  return (
+    <Text variant="secondary">
+      {prefix}
+      {authorName}, {formatShortTime(revision.capturedAt)}
+    </Text>
+  );
+}
