@@ -1,0 +1,65 @@
+import { uniq } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { ChecklistLabel } from '@/components/ChecklistLabel';
+import { Badge } from '@/components/ui/Badge';
+import type { Option } from '@/components/ui/OptionRow';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Text } from '@/components/ui/Text';
+import { useProjects } from '@/hooks/useProjects';
+import type { ChecklistSummary } from '@/lib/checklists/checklistSummaries';
+
+const KIND_LABELS = { checklist: 'Checklist', functional_test: 'Functional test' };
+
+interface ChecklistChoiceSheetProps {
+  checklists: ChecklistSummary[];
+  onSelect: (checklistId: string) => void;
+  onDismiss: () => void;
+}
+
+export function ChecklistChoiceSheet({
+  checklists,
+  onSelect,
+  onDismiss,
+}: ChecklistChoiceSheetProps): ReactElement {
+  const projects = useProjects();
+  const projectCount = uniq(checklists.map(({ projectId }) => projectId)).length;
+  const [firstChecklist] = checklists;
+
+  function createOption(checklist: ChecklistSummary): Option<string> {
+    const project = projects?.find(({ id }) => id === checklist.projectId);
+    const kindLabel = KIND_LABELS[checklist.kind];
+    return {
+      value: checklist.id,
+      label: checklist.title,
+      description: project && projectCount > 1 ? `${kindLabel} · ${project.name}` : kindLabel,
+      trailing:
+        checklist.status === 'open' ? (
+          <Text variant="monoSmall" color="textSecondary">
+            {`${checklist.answeredCount}/${checklist.requiredCount}`}
+          </Text>
+        ) : (
+          <Badge label="Submitted" tone="success" />
+        ),
+    };
+  }
+
+  return (
+    <OptionSheet
+      isVisible
+      title="Which one do you want?"
+      options={checklists.map(createOption)}
+      onSelect={onSelect}
+      onDismiss={onDismiss}
+    >
+      {firstChecklist && (
+        <ChecklistLabel
+          tag={firstChecklist.equipmentTag}
+          title={projectCount > 1 ? `In ${projectCount} projects` : firstChecklist.equipmentName}
+          titleVariant="secondary"
+          numberOfLines={2}
+        />
+      )}
+    </OptionSheet>
+  );
+}
