@@ -14,6 +14,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['<rootDir>/tests/support/app/jestSetup.ts'],
     testMatch: ['<rootDir>/{adapters,app,components,hooks,lib,plugins,store}/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/.dev'],
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],

@@ -92,6 +92,7 @@ export const TYPOGRAPHY = {
   heading: { fontFamily: extraBold, fontSize: 20, lineHeight: 25 },
   subheading: { fontFamily: extraBold, fontSize: 17, lineHeight: 22 },
   question: { fontFamily: semiBold, fontSize: 17, lineHeight: 23 },
+  bodyLarge: { fontFamily: regular, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: semiBold, fontSize: 16, lineHeight: 22 },
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 19 },

@@ -11,7 +11,7 @@ export type TabParamList = {
 
 /** `listCriteria` describes the list that the user came from, which selects the next checklist. */
 export type RootStackParamList = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   FirstSync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProjectDetail: { projectId: string };

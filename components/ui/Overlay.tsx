@@ -1,20 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import {
-  BackHandler,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/constants/theme';
 
+import { SetOverlayCountContext } from './OverlayHost';
 import { useAppTheme } from './useAppTheme';
+import { useBackButton } from './useBackButton';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -36,16 +31,15 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement | null {
   const { colors } = useAppTheme();
+  const setOverlayCount = use(SetOverlayCountContext);
   const isShown = useIsFocused() && isVisible;
+  useBackButton(isShown, onDismiss);
 
   useEffect(() => {
     if (!isShown) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isShown, onDismiss]);
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [isShown, setOverlayCount]);
 
   if (!isShown) return null;
 
