@@ -6,6 +6,7 @@ from openpyxl.cell.cell import ERROR_CODES
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 ZERO_WIDTH_SPACE_PATTERN = re.compile(r"[\u200b\ufeff]")
+ASCII_PUNCTUATION = str.maketrans("\u2010\u2013\u2014\u2212\u2018\u2019\u201c\u201d", "----''\"\"")
 
 
 @dataclass(frozen=True)
@@ -24,8 +25,9 @@ def normalize_text(text: str) -> str:
 
 
 def get_match_key(text: str) -> str:
-    """Return a key that is equal for texts that differ only in case, spacing or Unicode form."""
-    return normalize_text(unicodedata.normalize("NFKC", text)).casefold()
+    """Return a key that ignores case, spacing, typographic forms and a final period."""
+    plain_text = unicodedata.normalize("NFKC", text).translate(ASCII_PUNCTUATION)
+    return normalize_text(plain_text).casefold().removesuffix(".")
 
 
 def get_keyword(text: str) -> str:

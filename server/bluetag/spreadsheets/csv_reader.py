@@ -22,10 +22,12 @@ def read_csv_table(content: bytes, layouts: Sequence[Layout]) -> Table:
         delimiter: find_header(read_rows(text, delimiter, strict=False), layouts)
         for delimiter in DELIMITERS
     }
-    delimiter = max(headers, key=lambda delimiter: headers[delimiter].match_score)
-    table = build_table(headers[delimiter], read_rows(text, delimiter, strict=True))
+    delimiter, header = max(
+        headers.items(), key=lambda item: (item[1].match_score, len(item[1].titles))
+    )
+    table = build_table(header, read_rows(text, delimiter, strict=True))
 
-    column_count = len(table.header.titles)
+    column_count = len(header.titles)
     for row in table.rows:
         if any(row.cells[column_count:]):
             raise SpreadsheetError(

@@ -15,7 +15,7 @@ from bluetag.spreadsheets.table import Row, Table
 QUESTION_LAYOUT = Layout(
     {
         "section": ["Section", "Section Title", "Section Name", "Category", "Group"],
-        "text": ["Question", "Question Text", "Checklist Item", "Description", "Check", "Item"],
+        "text": ["Question", "Question Text", "Checklist Item", "Description"],
         "type": ["Type", "Question Type", "Answer Type", "Response Type"],
         "required": ["Required", "Is Required", "Mandatory"],
         "reference_image_ids": ["Reference Image", "Reference Images", "Image", "Images"],

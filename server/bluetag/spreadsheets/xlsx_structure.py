@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass, field
 from typing import IO
+from xml.etree.ElementTree import iterparse
 
-from defusedxml.ElementTree import iterparse
 from openpyxl.worksheet.cell_range import CellRange
 from openpyxl.xml.constants import SHEET_MAIN_NS
 

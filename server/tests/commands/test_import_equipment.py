@@ -58,6 +58,12 @@ def test_row_updates_api_equipment_with_same_tag(import_lines, get_results, inte
     assert (item["id"], item["location"]) == ("equipment-1", "Penthouse")
 
 
+def test_en_dash_in_tag_matches_hyphen(import_lines):
+    import_lines("Tag,Type", "AHU\u20131,AHU")
+
+    assert "0 created, 1 updated" in import_lines("Tag,Type", "AHU-1,AHU").stdout
+
+
 def test_tag_of_several_stored_items_is_rejected(import_lines, integration_client):
     items = [build_equipment(1), build_equipment(2, tag="AHU-1")]
     put_items(integration_client, "equipment", items)

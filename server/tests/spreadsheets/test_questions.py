@@ -30,6 +30,7 @@ def read_questions(path):
     "lines",
     [
         pytest.param(["Fan,Level?", "Fan,Clean?", "Coil,Clean?"], id="repeated"),
+        pytest.param(["Fan,Level?", "FAN.,Clean?", "Coil,Clean?"], id="retyped"),
         pytest.param(["Fan,Level?", ",Clean?", "Coil,Clean?"], id="continued"),
         pytest.param(["Fan,", ",Level?", ",Clean?", "Coil,", ",Clean?"], id="heading rows"),
     ],
@@ -57,6 +58,10 @@ def test_single_column_file_forms_default_section(tmp_path):
     path = write_csv(tmp_path, "Question", "Clean, dry and level?")
 
     assert read_outline(path) == [("General", ["Clean, dry and level?"])]
+
+
+def test_empty_trailing_column_is_not_part_of_question(tmp_path):
+    assert read_outline(write_csv(tmp_path, "Question,", "Level?,")) == [("General", ["Level?"])]
 
 
 def test_question_defaults_to_required_choice(tmp_path):
