@@ -1,11 +1,13 @@
 """Request validation. The same declarations produce the OpenAPI document."""
 
 import re
+from collections.abc import Callable
 from typing import Any, TypeVar
 
 from flask import current_app, request
 from pydantic import BaseModel, ValidationError
 from spectree import SpecTree
+from spectree.plugins.flask_plugin import FlaskPlugin
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from bluetag.errors import ApiError
@@ -50,8 +52,15 @@ def raise_validation_error(
         raise ApiError("invalid_request", format_validation_error(error))
 
 
+class NamedOperationPlugin(FlaskPlugin):
+    """Names each operation after its view, which gives generated clients readable methods."""
+
+    def get_func_operation_id(self, func: Callable[..., Any], path: str, method: str) -> str:
+        return func.__name__
+
+
 api = SpecTree(
-    "flask",
+    backend=NamedOperationPlugin,
     title="Bluetag API",
     version="1.0.0",
     before=raise_validation_error,

@@ -134,7 +134,10 @@ def reopen_checklist(checklist_id: str) -> ChecklistRecord:
 @blueprint.get("/projects/<project_id>/results")
 @api.validate(resp=Response(HTTP_200=ChangePage))
 def get_results(project_id: str, query: PageQuery) -> ChangePage:
-    """Read the next page of a project's changes, in the records that devices pull."""
+    """Read the next page of a project's changes, in the records that devices pull.
+
+    A photo's bytes are at /integration followed by its remotePath.
+    """
     return read_project_page(project_id, query.since)
 
 
