@@ -3,6 +3,7 @@
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError
+from sqlalchemy.exc import DBAPIError
 
 from bluetag import create_base_app, health
 from bluetag.auth.guards import get_access_token_user_id
@@ -13,7 +14,11 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 def join_user_room(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    user_id = get_access_token_user_id(token) if isinstance(token, str) else None
+    try:
+        user_id = get_access_token_user_id(token) if isinstance(token, str) else None
+    except DBAPIError:
+        # Any other exception would leave the handshake unanswered.
+        raise ConnectionRefusedError("service_unavailable") from None
     if user_id is None:
         raise ConnectionRefusedError("invalid_token")
     join_room(get_user_room(user_id))

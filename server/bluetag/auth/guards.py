@@ -44,7 +44,7 @@ def get_access_token_user_id(token: str) -> str | None:
     """Verify a token that arrived outside an HTTP header. Return None for any fault."""
     try:
         claims = decode_token(token)
-    except (PyJWTError, JWTExtendedException):
+    except (PyJWTError, JWTExtendedException, UnicodeEncodeError):
         return None
     is_valid = claims["type"] == "access" and is_session_active(claims.get(SESSION_ID_CLAIM))
     return claims["sub"] if is_valid else None
