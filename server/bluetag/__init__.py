@@ -29,6 +29,7 @@ def create_base_app(settings: Settings | None = None) -> Flask:
     configure_logging(app)
     register_error_handlers(app)
     db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt_manager.init_app(app)
     return app
 
@@ -37,7 +38,6 @@ def create_app(settings: Settings | None = None) -> Flask:
     app = create_base_app(settings)
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)
     Compress(app)
     limiter.init_app(app)

@@ -7,6 +7,8 @@ from sqlalchemy.orm import DeclarativeBase
 
 
 class Model(DeclarativeBase):
+    """Models inherit from this class, because mypy cannot analyze db.Model."""
+
     metadata = MetaData(
         naming_convention={
             "pk": "pk_%(table_name)s",
