@@ -20,9 +20,11 @@ class RecordingSmtpServer:
 
 
 @contextmanager
-def run_smtp_server():
+def run_smtp_server(**options):
     server = RecordingSmtpServer()
-    controller = Controller(server, hostname="127.0.0.1", port=server.port, ready_timeout=30)
+    controller = Controller(
+        server, hostname="127.0.0.1", port=server.port, ready_timeout=30, **options
+    )
     controller.start()
     try:
         yield server
