@@ -1,10 +1,7 @@
 import type * as Crashlytics from '@react-native-firebase/crashlytics';
 
 import type { CrashReporter, ErrorReport } from '@/lib/device/Device';
-
-function getStackFrames(error: unknown): string | undefined {
-  return error instanceof Error ? error.stack?.replace(String(error), '') : undefined;
-}
+import { reportError } from '@/lib/device/reportError';
 
 /** Attributes go in the message, because Crashlytics keeps custom keys for all later reports. */
 function convertToError({ code, attributes, stack = '' }: ErrorReport): Error {
@@ -18,8 +15,10 @@ function convertToError({ code, attributes, stack = '' }: ErrorReport): Error {
 function redactUncaughtErrors(): void {
   const crashlyticsHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
-    const report = { code: 'uncaught_error', attributes: {}, stack: getStackFrames(error) };
-    crashlyticsHandler(convertToError(report), isFatal);
+    const handlerReporter: CrashReporter = {
+      reportError: (report) => crashlyticsHandler(convertToError(report), isFatal),
+    };
+    reportError(handlerReporter, 'uncaught_error', error);
   });
 }
 
