@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '@/tests/support/app/actions';
+import {
+  createServerWithAnswers,
+  getChoice,
+  listOutboxItems,
+  renderChecklist,
+  selectChoice,
+} from '@/tests/support/app/checklistActions';
+
+test("Mark the rest N/A answers only the section's unanswered Yes/No questions", async () => {
+  const server = createServerWithAnswers({ guard: 'no' });
+  const app = await renderChecklist({ server, isOnline: false });
+
+  await pressButton('Mark the rest N/A in Fans');
+
+  expect(await screen.findByText('1 question marked N/A')).toBeOnTheScreen();
+  expect(await listOutboxItems(app)).toMatchObject([
+    { payload: { questionId: 'spare', content: 'na' } },
+  ]);
+});
+
+test('Undo clears the marked questions and keeps an earlier N/A', async () => {
+  await renderChecklist({ server: createServerWithAnswers({ doors: 'na' }) });
+  await pressButton('Mark the rest N/A in Casing');
+  await waitFor(() => expect(getChoice('1.2', 'N/A')).toBeChecked());
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(getChoice('1.2', 'N/A')).not.toBeChecked());
+  expect(getChoice('1.1', 'N/A')).toBeChecked();
+});
+
+test('the footer keeps its height when the last answer removes its button', async () => {
+  await renderChecklist({ server: createServerWithAnswers({ doors: 'yes' }) });
+  const footer = screen.getByRole('button', { name: 'Mark the rest N/A in Casing' }).parent;
+  await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 68 } } });
+
+  await selectChoice('1.2', 'Yes');
+
+  expect(footer).not.toHaveTextContent(/Mark the rest/);
+  expect(footer).toHaveStyle({ minHeight: 68 });
+});
