@@ -1,0 +1,57 @@
+import { selectOutboxItems } from '@/lib/outbox/outboxItems';
+import type { RejectedItemSelection } from '@/lib/outbox/resolveRejections';
+import type { Photo } from '@/lib/photos/photoRows';
+
+import { createJpegBytes } from './jpeg';
+import type { RequestInterceptor, StackSession } from './stackDevice';
+import { attachPhoto, syncUntilIdle } from '../session/sessionActions';
+
+export async function syncInOrder(...sessions: StackSession[]): Promise<void> {
+  for (const session of sessions) await syncUntilIdle(session);
+}
+
+/** Attaches a photo that the server can decode. */
+export async function attachJpeg(
+  session: StackSession,
+  questionId: string,
+  checklistId: string,
+  sizeBytes?: number,
+): Promise<Photo> {
+  return (await attachPhoto(session, questionId, checklistId, createJpegBytes(sizeBytes)))!;
+}
+
+export async function selectRejectedItems(
+  { database }: StackSession,
+  checklistId: string,
+): Promise<RejectedItemSelection> {
+  const items = await selectOutboxItems(database, "state = 'rejected' AND checklistId = ?", [
+    checklistId,
+  ]);
+  return { checklistId, itemIds: items.map((item) => item.id) };
+}
+
+/** Passes only the next request whose path starts with `pathPrefix` to `handleRequest`. */
+export function interceptNextRequest(
+  { device }: StackSession,
+  pathPrefix: string,
+  handleRequest: (sendRequest: () => Promise<Response>) => ReturnType<RequestInterceptor>,
+): void {
+  device.interceptRequest = (path, sendRequest) => {
+    if (!path.startsWith(pathPrefix)) return sendRequest();
+    device.interceptRequest = null;
+    return handleRequest(sendRequest);
+  };
+}
+
+/** Runs `action` after the server handled the next matching request, before the device knows. */
+export function runBeforeNextResponse(
+  session: StackSession,
+  pathPrefix: string,
+  action: () => unknown,
+): void {
+  interceptNextRequest(session, pathPrefix, async (sendRequest) => {
+    const response = await sendRequest();
+    await action();
+    return response;
+  });
+}
