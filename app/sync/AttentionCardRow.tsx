@@ -62,6 +62,11 @@ export function AttentionCardRow({
           onPress={onExpand}
         />
       )}
+      {actions.includes('keep_theirs') && checklist.lock !== null && (
+        <IconText icon="lock-outline">
+          This checklist is now read-only, so your answer can’t be used.
+        </IconText>
+      )}
       {isLast && (
         <View style={styles.actions}>
           {actions.map((action) => (

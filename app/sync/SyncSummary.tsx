@@ -15,7 +15,7 @@ export function SyncSummary(): ReactElement {
   const navigation = useNavigation();
   const status = useSelector(selectSyncStatus);
   const isSessionExpired = useSelector(selectSyncState).failure === 'session_expired';
-  const { startSync, isSyncing } = useManualSync('Synced just now.');
+  const { startSync, isSyncing } = useManualSync('Sync finished.');
 
   return (
     <View style={styles.summary}>

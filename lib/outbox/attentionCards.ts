@@ -25,15 +25,19 @@ export function splitIntoCards(group: AttentionGroup): AttentionCard[] {
     return items.map((item) => createCard(group, [item], ['retry_photo', 'remove_photo']));
   }
 
+  const isEditable = checklist.lock === null;
   const [submits, edits] = partition(items, (item) => item.kind === 'submit');
   if (rejection.code === 'newer_answer' || edits.length === 0) {
+    const conflictActions: CardAction[] = isEditable
+      ? ['use_mine', 'keep_theirs']
+      : ['keep_theirs'];
     return [
-      ...edits.map((item) => createCard(group, [item], ['use_mine', 'keep_theirs'])),
+      ...edits.map((item) => createCard(group, [item], conflictActions)),
       ...submits.map((item) => createCard(group, [item], ['review_submit', 'dismiss'])),
     ];
   }
 
-  const canCopy = checklist.lock === null && edits.some((item) => item.kind === 'answer_upsert');
+  const canCopy = isEditable && edits.some((item) => item.kind === 'answer_upsert');
   const actions: CardAction[] = canCopy ? ['retry', 'dismiss', 'copy'] : ['retry', 'dismiss'];
   return [createCard(group, [...submits, ...edits], actions)];
 }
