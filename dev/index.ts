@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview/preview.css';
 
 import { MIN_PANEL_WINDOW_WIDTH } from './preview/panel/PreviewPage';
 import { showPreviewPage } from './preview/panel/showPreviewPage';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { PanelState } from '../../stack/proxy/panelRouter';
+import type { PanelState } from '../../stack';
 import { apiUrl } from '../launchParameters';
 
 export type FaultMode = PanelState['faultMode'];
