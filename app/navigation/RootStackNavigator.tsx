@@ -46,8 +46,11 @@ export function RootStackNavigator(): ReactElement {
             >
               <Stack.Screen name="Scanner" component={ScannerScreen} />
               <Stack.Screen name="Camera" component={CameraScreen} />
-              <Stack.Screen name="ReferenceViewer" component={ReferenceViewerScreen} />
-              <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+              {/* A back swipe from anywhere on the screen would compete with panning and paging. */}
+              <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+                <Stack.Screen name="ReferenceViewer" component={ReferenceViewerScreen} />
+                <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+              </Stack.Group>
             </Stack.Group>
           </>
         )}
