@@ -13,6 +13,8 @@ import { useAppTheme } from './useAppTheme';
 
 interface OptionSheetProps<Value> {
   isVisible: boolean;
+  /** Keeps a search field in one position while the options change. */
+  isFullHeight?: boolean;
   title: string;
   options: readonly Option<Value>[];
   selectedValue?: Value;
@@ -24,6 +26,7 @@ interface OptionSheetProps<Value> {
 
 export function OptionSheet<Value>({
   isVisible,
+  isFullHeight = false,
   title,
   options,
   selectedValue,
@@ -42,7 +45,11 @@ export function OptionSheet<Value>({
       style={[styles.overlay, { marginTop: insets.top }]}
     >
       <View
-        style={[styles.sheet, { backgroundColor: colors.surface, borderColor: colors.primary }]}
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          { backgroundColor: colors.surface, borderColor: colors.primary },
+        ]}
       >
         <View style={styles.header}>
           <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
@@ -74,6 +81,7 @@ export function OptionSheet<Value>({
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', paddingTop: TOUCH_TARGETS.large },
   sheet: { flexShrink: 1, borderTopWidth: BORDER_WIDTHS.rule },
+  fullHeight: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
