@@ -62,7 +62,7 @@ export function ReviewView({
     >
       <Image
         accessible
-        alt="The photo you just took"
+        accessibilityLabel="The photo you just took"
         source={{ uri }}
         contentFit="contain"
         cachePolicy="none"

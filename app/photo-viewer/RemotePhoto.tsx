@@ -28,7 +28,7 @@ export function RemotePhoto({ photo }: RemotePhotoProps): ReactElement {
     <View style={styles.container}>
       {photo.thumbnailUri !== null && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri: fileStore.getUri(photo.thumbnailUri) }}
           contentFit="contain"
           cachePolicy="none"

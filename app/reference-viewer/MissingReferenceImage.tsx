@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { useManualSync } from '@/components/useManualSync';
 import { OfflineImageMessage } from '@/components/viewer/OfflineImageMessage';
-import { useSession } from '@/contexts/SessionContext';
 
 export function MissingReferenceImage(): ReactElement {
-  const { sync } = useSession();
-  const { isPending, mutate } = useMutation({ mutationFn: () => sync.syncNow() });
+  const { startSync, isSyncing } = useManualSync();
 
-  return <OfflineImageMessage isRetrying={isPending} onRetry={() => mutate()} />;
+  return <OfflineImageMessage isRetrying={isSyncing} onRetry={startSync} />;
 }

@@ -31,9 +31,9 @@ export function ScanFrame({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flexGrow: 1, opacity: 0.6 },
+  scrim: { flex: 1, opacity: 0.6 },
   // Reserves the height of a result, which would otherwise cover the frame on a small phone.
-  bottomScrim: { flexBasis: 160 },
+  bottomScrim: { minHeight: 208 },
   frameRow: { flexDirection: 'row' },
   message: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.lg },
 });

@@ -39,7 +39,7 @@ export function PhotoThumbnail({ photo, onPress, onLongPress }: PhotoThumbnailPr
     if (path === unreadablePath) return <Icon name="image-broken-variant" color="textSecondary" />;
     return (
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri: fileStore.getUri(path) }}
         recyclingKey={photo.id}
         cachePolicy="memory"

@@ -52,7 +52,7 @@ export function ZoomableImage({
         >
           {imageSize && <View style={[styles.background, content]} />}
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri }}
             contentFit="contain"
             cachePolicy="none"

@@ -80,7 +80,9 @@ export function getSwipeTargetIndex(
   { index, pageCount, pageWidth }: { index: number; pageCount: number; pageWidth: number },
 ): number {
   'worklet';
-  const projectedX = translationX + velocityX * SWIPE_PROJECTION_SECONDS;
-  if (Math.abs(projectedX) <= pageWidth / 3) return index;
-  return clampValue(index - Math.sign(projectedX), 0, pageCount - 1);
+  const direction = Math.sign(translationX);
+  const distance = Math.abs(translationX);
+  const projectedDistance = distance + direction * velocityX * SWIPE_PROJECTION_SECONDS;
+  const isPageChange = distance > pageWidth / 2 || projectedDistance > pageWidth / 3;
+  return isPageChange ? clampValue(index - direction, 0, pageCount - 1) : index;
 }
