@@ -1,5 +1,5 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '@/lib/device/Device';
 import { reportError } from '@/lib/device/reportError';
@@ -8,6 +8,7 @@ import type { UserSession } from '@/lib/session/UserSession';
 import { getSyncCounts } from '@/lib/sync/syncStatus';
 import { syncCountsChanged, syncStateChanged, uploadProgressed } from '@/store/syncStatusSlice';
 
+import { createQueryReloader } from './createQueryReloader';
 import { getChecklistKey, getOverviewKey } from './queryKeys';
 import { cacheSavedAnswers } from './useChecklist';
 
@@ -17,18 +18,14 @@ export function subscribeToSession(
   queryClient: QueryClient,
   dispatch: Dispatch,
 ): Unsubscribe {
+  const reloadQueries = createQueryReloader(queryClient);
+
   function addListener<Name extends keyof SessionEvents>(
     name: Name,
     handler: (event: SessionEvents[Name]) => void,
   ): Unsubscribe {
     session.events.on(name, handler);
     return () => session.events.off(name, handler);
-  }
-
-  async function reloadQueries(queryKey: QueryKey): Promise<void> {
-    // Invalidation alone would reuse a first read that began before the change.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
   }
 
   function reloadCounts(): void {
@@ -42,12 +39,12 @@ export function subscribeToSession(
     addListener('answersSaved', (event) => {
       cacheSavedAnswers(queryClient, session, event);
       // A draft can be saved after the user has left its checklist for a list.
-      void reloadQueries(getOverviewKey(session, 'focused'));
+      reloadQueries(getOverviewKey(session, 'focused'));
       reloadCounts();
     }),
     addListener('dataChanged', ({ checklistIds }) => {
-      void reloadQueries(getOverviewKey(session));
-      checklistIds.forEach((id) => void reloadQueries(getChecklistKey(session, id)));
+      reloadQueries(getOverviewKey(session));
+      checklistIds.forEach((id) => reloadQueries(getChecklistKey(session, id)));
       reloadCounts();
     }),
     addListener('syncStateChanged', (state) => dispatch(syncStateChanged(state))),
