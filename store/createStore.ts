@@ -8,5 +8,11 @@ const rootReducer = combineSlices(sessionSlice, syncStatusSlice);
 export type RootState = ReturnType<typeof rootReducer>;
 
 export function createStore(): Store<RootState> {
-  return configureStore({ reducer: rootReducer });
+  // The state is a few fields, so a slow development check only means a busy machine.
+  const checkOptions = { warnAfter: Infinity };
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: checkOptions, serializableCheck: checkOptions }),
+  });
 }
