@@ -65,14 +65,26 @@ function startExecutable(
   });
 }
 
-/** Runs a Flask command and returns its output. Throws if the exit code is not 0. */
-export async function runFlaskCommand(args: string[], settings: ServerSettings): Promise<string> {
-  const flask = startExecutable('flask', ['--app=bluetag', ...args], settings);
-  const exitCode = await flask.exited;
+/** Runs an executable and returns its output. Throws if the exit code is not 0. */
+async function runExecutable(
+  name: string,
+  args: string[],
+  settings: ServerSettings,
+): Promise<string> {
+  const child = startExecutable(name, args, settings);
+  const exitCode = await child.exited;
   if (exitCode !== 0) {
-    throw new Error(`flask ${args.join(' ')} exited with code ${exitCode}\n${flask.getOutput()}`);
+    throw new Error(`${name} ${args.join(' ')} exited with code ${exitCode}\n${child.getOutput()}`);
   }
-  return flask.getOutput();
+  return child.getOutput();
+}
+
+export function runFlaskCommand(args: string[], settings: ServerSettings): Promise<string> {
+  return runExecutable('flask', ['--app=bluetag', ...args], settings);
+}
+
+export async function queueTask(taskName: string, settings: ServerSettings): Promise<void> {
+  await runExecutable('celery', ['--app=bluetag.worker', 'call', taskName], settings);
 }
 
 /** Starts the API, Socket.IO and Celery processes, and waits for the first two to serve. */

@@ -10,6 +10,7 @@ import type { TestLogin } from './proxy/panelRouter';
 import { type FaultProxy, startFaultProxy } from './proxy/startFaultProxy';
 import {
   checkServerPackages,
+  queueTask,
   runFlaskCommand,
   type ServerSettings,
   startServerProcesses,
@@ -44,6 +45,8 @@ export interface Stack {
   getApiProcessId(): number;
   getServerOutput(): string;
   runFlaskCommand(args: string[]): Promise<string>;
+  /** Queues a periodic Celery task now. It does not wait for the worker to run it. */
+  queueTask(taskName: string): Promise<void>;
   /** Restarts the server's processes on the same ports, with `overrides` applied to `settings`. */
   restartServer(overrides?: ServerSettings): Promise<void>;
   stop(): Promise<void>;
@@ -112,6 +115,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     getApiProcessId: () => server.apiProcessId,
     getServerOutput: () => server.getOutput(),
     runFlaskCommand: (args) => runFlaskCommand(args, settings),
+    queueTask: (taskName) => queueTask(taskName, settings),
     async restartServer(overrides) {
       await server.stop();
       server = await startServerProcesses({
