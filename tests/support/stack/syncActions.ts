@@ -1,23 +1,12 @@
+import type { FaultProxy, RequestLogEntry } from '@/dev/stack';
 import { selectOutboxItems } from '@/lib/outbox/outboxItems';
 import type { RejectedItemSelection } from '@/lib/outbox/resolveRejections';
-import type { Photo } from '@/lib/photos/photoRows';
 
-import { createJpegBytes } from './jpeg';
 import type { RequestInterceptor, StackSession } from './stackDevice';
-import { attachPhoto, syncUntilIdle } from '../session/sessionActions';
+import { syncUntilIdle } from '../session/sessionActions';
 
 export async function syncInOrder(...sessions: StackSession[]): Promise<void> {
   for (const session of sessions) await syncUntilIdle(session);
-}
-
-/** Attaches a photo that the server can decode. */
-export async function attachJpeg(
-  session: StackSession,
-  questionId: string,
-  checklistId: string,
-  sizeBytes?: number,
-): Promise<Photo> {
-  return (await attachPhoto(session, questionId, checklistId, createJpegBytes(sizeBytes)))!;
 }
 
 export async function selectRejectedItems(
@@ -54,4 +43,8 @@ export function runBeforeNextResponse(
     await action();
     return response;
   });
+}
+
+export function listRequests(proxy: FaultProxy, pathPrefix: string): RequestLogEntry[] {
+  return proxy.getRequests().filter(({ path }) => path.startsWith(pathPrefix));
 }
