@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -16,6 +16,8 @@ interface ConfirmDialogProps {
   error?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Shows what the action applies to, above the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmDialog({
@@ -29,9 +31,11 @@ export function ConfirmDialog({
   error,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps): ReactElement {
   return (
     <Dialog isVisible={isVisible} title={title} onDismiss={onCancel}>
+      {children}
       <Text>{message}</Text>
       {error !== undefined && <ErrorMessage message={error} />}
       <Button
