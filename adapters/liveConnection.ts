@@ -20,8 +20,19 @@ export function createLiveConnection(
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
     auth: async (sendAuth) => sendAuth({ token: await getAccessToken().catch(() => null) }),
   });
-  socket.on('connect', () => onChange());
+  let isTokenAccepted = false;
   socket.on('project_changed', () => onChange());
+  socket.on('connect', () => {
+    isTokenAccepted = true;
+    onChange();
+  });
+  socket.on('connect_error', () => {
+    if (socket.active || !isTokenAccepted) return;
+    // The token expired before this reconnect. A sync refreshes it and then calls `connect`. Only
+    // the first rejection starts one, so a server that rejects every token causes no loop.
+    isTokenAccepted = false;
+    onChange();
+  });
 
   return {
     connect() {
