@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { previewControls } from '../previewControls';
 
 export function ScanField(): ReactElement {
-  const [text, setText] = useState('VAV-3-12');
+  const [text, setText] = useState('CHWP-1');
 
   function scanBarcode(): void {
     previewControls.scanBarcode(text);
