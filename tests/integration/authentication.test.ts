@@ -1,3 +1,8 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+
 import { describe, expect } from 'vitest';
 
 import { createApiClient } from '@/dev/stack';
@@ -17,6 +22,14 @@ import { fetchHistory } from '../support/stack/serverState';
 import { test, waitFor } from '../support/stack/stackTest';
 import { listRequests, runBeforeNextResponse } from '../support/stack/syncActions';
 import { expireAccessToken, expireSession, getTokens } from '../support/stack/tokens';
+
+/** Sends the whole body before it reads the response, like Android's client and unlike fetch. */
+async function uploadBeforeReading(fileStore, path, { url, headers }) {
+  const bytes = readFileSync(new URL(fileStore.getUri(path)));
+  const upload = request(url, { method: 'PUT', headers }).end(bytes);
+  const [[response]] = await Promise.all([once(upload, 'response'), once(upload, 'finish')]);
+  return { status: response.statusCode, body: await text(response) };
+}
 
 test('an expired access token is refreshed without a sign-in', async ({
   stack,
@@ -83,6 +96,8 @@ test('a 5 MB upload whose token has expired succeeds without a failed attempt', 
   const session = await createSyncedSession(await addMember(stack, project.id), {
     apiUrl: stack.apiUrl,
   });
+  const { fileStore } = session.device;
+  fileStore.uploadFile = (path, options) => uploadBeforeReading(fileStore, path, options);
   const photo = await attachJpeg(session, 'doors', checklistId, 5_000_000);
   runBeforeNextResponse(session, '/sync', () => expireAccessToken(stack, session));
 
