@@ -21,9 +21,11 @@ COBIE_SHEET_NAMES = {"Facility", "Type", COBIE_SHEET_NAME}
 # openpyxl has no exception type of its own for a malformed workbook.
 MALFORMED_WORKBOOK_ERRORS = (
     BadZipFile,
+    EOFError,
     LookupError,
     OSError,
     ParseError,
+    RuntimeError,
     TypeError,
     ValueError,
     zlib.error,
