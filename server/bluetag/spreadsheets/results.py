@@ -29,12 +29,12 @@ CHECKLIST_COLUMNS = {
     "Type": 22,
     "Location": 14,
     "Checklist": 30,
-    "Kind": 15,
+    "Kind": 17,
     "Version": 10,
     "Status": 12,
     "Required answered": 13,
     "Required total": 13,
-    "No answers": 13,
+    "Answered No": 13,
     "Photos": 10,
     "Signed off by": 20,
     "Signed off at": 20,
@@ -51,6 +51,7 @@ ANSWER_COLUMNS = QUESTION_COLUMNS | {
     "Received at": 20,
     "Note by": 20,
     "Note captured at": 20,
+    "Checklist status": 12,
     "Checklist ID": 40,
 }
 PHOTO_COLUMNS = QUESTION_COLUMNS | {
@@ -61,6 +62,7 @@ PHOTO_COLUMNS = QUESTION_COLUMNS | {
     "Checklist ID": 40,
 }
 
+STATUS_LABELS = {"open": "Open", "submitted_recorded": "Submitted"}
 KIND_LABELS = {"checklist": "Checklist", "functional_test": "Functional test"}
 CHOICE_LABELS = {"yes": "Yes", "no": "No", "na": "N/A"}
 
@@ -104,7 +106,7 @@ class ResultsWriter:
             result.template.title,
             KIND_LABELS[result.template.kind],
             result.template.version,
-            "Submitted" if checklist.is_submitted else "Open",
+            STATUS_LABELS[checklist.status],
             sum(item.value is not None for item in required_items),
             len(required_items),
             sum(item.is_answered_no for item in result.questions),
@@ -133,6 +135,7 @@ class ResultsWriter:
             answer.received_at,
             self.get_user_name(answer.note_author_id),
             answer.note_captured_at,
+            STATUS_LABELS[result.checklist.status],
             result.checklist.id,
         )
         self.answers.append_row(*values)

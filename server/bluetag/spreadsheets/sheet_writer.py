@@ -1,7 +1,8 @@
 """Streams formatted rows into a write-only workbook."""
 
 import re
-from collections.abc import Mapping
+import textwrap
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime, tzinfo
 
@@ -12,6 +13,8 @@ from openpyxl.utils import get_column_letter
 
 EXCEL_MAX_ROW_COUNT = 1_048_576
 EXCEL_MAX_LINK_COUNT = 65_530
+EXCEL_MAX_ROW_HEIGHT_POINTS = 409
+LINE_HEIGHT_POINTS = 15
 XML_ILLEGAL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 
@@ -38,6 +41,18 @@ def create_workbook() -> Workbook:
         style.alignment = Alignment(horizontal="left", vertical="top", wrap_text=True)
         workbook.add_named_style(style)
     return workbook
+
+
+def estimate_row_height(values: Iterable[ExportValue], widths: Iterable[int]) -> int:
+    """Fit wrapped text, since not every spreadsheet program does so when it opens a file."""
+    line_count = 1
+    for value, width in zip(values, widths, strict=True):
+        if isinstance(value, str):
+            # A width counts digits, and capital letters are wider.
+            line_length = int(width * 0.9)
+            lines = [textwrap.wrap(line, line_length) or [""] for line in value.splitlines()]
+            line_count = max(line_count, sum(map(len, lines)))
+    return min(line_count * LINE_HEIGHT_POINTS, EXCEL_MAX_ROW_HEIGHT_POINTS)
 
 
 class SheetWriter:
@@ -69,12 +84,15 @@ class SheetWriter:
         self.sheet.page_setup.orientation = "landscape"
         self.sheet.page_setup.fitToHeight = 0
         self.sheet.sheet_properties.pageSetUpPr.fitToPage = True
+        self.sheet.row_dimensions[1].height = 2 * LINE_HEIGHT_POINTS
         self.sheet.append([self.create_text_cell(text, "header") for text in self.column_widths])
 
     def append_row(self, *values: ExportValue) -> None:
         sheet_index, row_index = divmod(self.row_count, self.rows_per_sheet)
         if sheet_index and not row_index:
             self.start_sheet(f"{self.title} {sheet_index + 1}")
+        height = estimate_row_height(values, self.column_widths.values())
+        self.sheet.row_dimensions[row_index + 2].height = height
         self.sheet.append([self.create_cell(value) for value in values])
         self.row_count += 1
 

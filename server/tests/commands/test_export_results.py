@@ -2,7 +2,7 @@ import shutil
 from datetime import datetime
 
 import pytest
-from openpyxl import load_workbook
+from openpyxl import Workbook, load_workbook
 
 from tests.factories import (
     build_equipment,
@@ -77,6 +77,12 @@ def test_answer_has_capture_and_received_times(export_sheet, member):
     assert abs(row["Received at"] - received_at.replace(tzinfo=None)).total_seconds() < 0.01
 
 
+def test_answer_shows_whether_it_was_signed_off(export_sheet, member):
+    submit_checklist(member)
+
+    assert export_sheet("Answers")[0]["Checklist status"] == "Submitted"
+
+
 def test_timezone_option_converts_times(export_sheet, member):
     create_answer(member, "yes", "09:00")
 
@@ -141,6 +147,21 @@ def test_missing_photo_file_fails_after_writing_workbook(
 
     assert "photo files missing from MEDIA_DIRECTORY: 1" in result.stderr
     assert (result.exit_code, (output_directory / "results.xlsx").exists()) == (1, True)
+
+
+def test_failed_export_leaves_no_files(run_command, output_directory, member, monkeypatch):
+    save_workbook = Workbook.save
+
+    def fail_after_writing(workbook, path):
+        save_workbook(workbook, path)
+        raise OSError("No space left on device")
+
+    create_photo(member)
+    monkeypatch.setattr(Workbook, "save", fail_after_writing)
+
+    result = run_command("export-results", "project-1", output_directory)
+
+    assert (result.exit_code, list(output_directory.iterdir())) == (1, [])
 
 
 def test_non_empty_directory_is_left_untouched(run_command, tmp_path, project):

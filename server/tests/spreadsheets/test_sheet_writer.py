@@ -28,6 +28,12 @@ def test_characters_that_xml_forbids_are_replaced(tmp_path):
     assert cell.value == "a\ufffdb\ufffd\nc"
 
 
+def test_row_height_fits_wrapped_text(tmp_path):
+    sheet = write_notes(tmp_path, ["Level", "Cable tray blocks the door\nMoved"])["Notes"]
+
+    assert (sheet.row_dimensions[2].height, sheet.row_dimensions[3].height) == (15, 45)
+
+
 def test_full_sheet_continues_on_next_sheet(tmp_path):
     workbook = write_notes(tmp_path, ["a", "b", "c"], max_row_count=3)
 
