@@ -1,5 +1,6 @@
 import { getChecklist } from '@/lib/checklists/getChecklist';
 import { dismissItems } from '@/lib/outbox/resolveRejections';
+import { applySyncPage } from '@/lib/sync/applySyncPage';
 import { buildChecklist } from '@/tests/support/fakeServer/records';
 import {
   CHECKLIST_ID,
@@ -7,8 +8,9 @@ import {
   listOutboxItems,
   saveValue,
 } from '@/tests/support/session/sessionActions';
-import { createSyncedSession } from '@/tests/support/session/testSession';
+import { createSignedInSession, createSyncedSession } from '@/tests/support/session/testSession';
 
+import { findScannedChecklists } from './findScannedChecklists';
 import { listNotices } from './notices';
 
 const REMOVALS = [
@@ -57,4 +59,15 @@ test('a checklist that was deleted before it was pulled gives no notice', async 
   await session.sync.syncNow();
 
   expect(await listNotices(session.database)).toEqual([]);
+});
+
+test('a project that is unshared before its own row was pulled leaves no checklists', async () => {
+  const { server, session } = await createSignedInSession();
+  const page = { ...(await session.api.getSyncPage(null)), projects: [], hasMore: true };
+  await applySyncPage(session.database, page, new Date());
+
+  server.updateRecord('projects', 'project-1', { memberIds: [] });
+  await session.sync.syncNow();
+
+  expect(await findScannedChecklists(session.database, 'AHU-1')).toEqual([]);
 });

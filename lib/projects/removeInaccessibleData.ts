@@ -6,6 +6,9 @@ import type { SqlValue } from '@/lib/device/SqliteDriver';
 const IS_REMOVABLE_CHECKLIST_SQL = `deleted
   AND NOT EXISTS (SELECT 1 FROM outbox WHERE checklistId = checklists.id)`;
 
+const EDITED_PROJECT_IDS_SQL =
+  'SELECT projectId FROM outbox JOIN checklists ON checklists.id = checklistId';
+
 /**
  * Removes each unshared project and deleted checklist that has no outbox items left, and leaves a
  * notice. Templates and reference images stay: other projects can use them without a new pull.
@@ -15,21 +18,40 @@ export async function removeInaccessibleData(transaction: Queryable): Promise<vo
   await removeDeletedChecklists(transaction);
 }
 
+/**
+ * Removes the rows of each project that was unshared before its own row arrived. It was never
+ * listed, so it leaves no notice. Must run before `sharedProjectIds` is stored.
+ */
+export async function removePartlyPulledProjects(
+  transaction: Queryable,
+  sharedProjectIds: string[],
+): Promise<void> {
+  const rows = await transaction.query<{ value: string }>(
+    `${SHARED_PROJECT_IDS_SQL}
+     WHERE value NOT IN (SELECT value FROM json_each(?))
+       AND value NOT IN (SELECT id FROM projects) AND value NOT IN (${EDITED_PROJECT_IDS_SQL})`,
+    [JSON.stringify(sharedProjectIds)],
+  );
+  for (const { value: projectId } of rows) await deleteProjectContent(transaction, projectId);
+}
+
 async function removeUnsharedProjects(transaction: Queryable): Promise<void> {
   const projects = await transaction.query<{ id: string; name: string }>(
     `DELETE FROM projects
-     WHERE id NOT IN (${SHARED_PROJECT_IDS_SQL}) AND NOT EXISTS (
-       SELECT 1 FROM outbox JOIN checklists ON checklists.id = checklistId
-       WHERE projectId = projects.id)
+     WHERE id NOT IN (${SHARED_PROJECT_IDS_SQL}) AND id NOT IN (${EDITED_PROJECT_IDS_SQL})
      RETURNING id, name`,
   );
   for (const { id, name } of projects) {
-    await deleteChecklists(transaction, 'projectId = ?', [id]);
-    await transaction.query('DELETE FROM equipment WHERE projectId = ?', [id]);
+    await deleteProjectContent(transaction, id);
     await transaction.query("INSERT INTO notices (kind, name) VALUES ('project_removed', ?)", [
       name,
     ]);
   }
+}
+
+async function deleteProjectContent(transaction: Queryable, projectId: string): Promise<void> {
+  await deleteChecklists(transaction, 'projectId = ?', [projectId]);
+  await transaction.query('DELETE FROM equipment WHERE projectId = ?', [projectId]);
 }
 
 async function removeDeletedChecklists(transaction: Queryable): Promise<void> {

@@ -3,7 +3,11 @@ import { sumBy } from 'es-toolkit';
 import type { ChecklistRecord, RowCounts, SyncPage, TemplateRecord } from '@/lib/api/types';
 import type { Queryable } from '@/lib/database/Database';
 import { upsertRows } from '@/lib/database/upsertRows';
-import { deleteChecklists, removeInaccessibleData } from '@/lib/projects/removeInaccessibleData';
+import {
+  deleteChecklists,
+  removeInaccessibleData,
+  removePartlyPulledProjects,
+} from '@/lib/projects/removeInaccessibleData';
 
 import { applyRecords } from './applyRecords';
 import {
@@ -29,6 +33,7 @@ export async function applySyncPage(
   const templateChecklistIds = await storeTemplates(transaction, page.templates);
   const unknownDeletedIds = await findUnknownDeletedIds(transaction, page.checklists);
   const checklistIds = await applyRecords(transaction, page, templateChecklistIds);
+  await removePartlyPulledProjects(transaction, page.projectIds);
   await storePullState(transaction, page, currentTime);
 
   // The user never saw these checklists, so they are removed without a notice.
