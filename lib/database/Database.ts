@@ -12,7 +12,7 @@ export interface Database extends Queryable {
 }
 
 // With these settings a committed transaction survives a power loss.
-const DURABILITY_PRAGMAS = `
+export const DURABILITY_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;`;
