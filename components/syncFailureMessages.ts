@@ -3,6 +3,6 @@ import type { SyncFailure } from '@/lib/sync/SyncState';
 export const SYNC_FAILURE_MESSAGES: Record<SyncFailure, string> = {
   network: 'Couldn’t reach the server.',
   server: 'The server had a problem.',
-  session_expired: 'Sign in again to sync.',
+  session_expired: 'You need to sign in again.',
   device: 'This phone couldn’t save the update. Check its free space.',
 };

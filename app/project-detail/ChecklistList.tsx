@@ -40,19 +40,23 @@ export function ChecklistList({
   const attentionIds = useOverviewQuery(['attentionChecklistIds'], ({ database }) =>
     listAttentionChecklistIds(database),
   );
-  const query = criteria.query.trim();
-  const { expandedByType, setExpanded } = useGroupExpansion(query);
+  const { expandedByType, setExpanded } = useGroupExpansion(criteria);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [criteria]);
 
   const { groups, hiddenCount } = filterChecklists(index, criteria);
-  const items = buildListItems(groups, expandedByType, query !== '');
+  const items = buildListItems(groups, expandedByType, criteria.query.trim() !== '');
 
   function openChecklist(checklistId: string): void {
     Keyboard.dismiss();
     navigation.navigate('Checklist', { checklistId, listCriteria: criteria });
+  }
+
+  function scrollToItem(itemIndex: number): void {
+    const offset = listRef.current?.getLayout(itemIndex)?.y ?? 0;
+    listRef.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
   }
 
   function renderItem({
@@ -61,17 +65,26 @@ export function ChecklistList({
     target,
   }: ListRenderItemInfo<ListItem>): ReactElement {
     if (item.type === 'header') {
-      const handleToggle = async (): Promise<void> => {
+      const { group, isExpanded } = item;
+      const isSticky = target === 'StickyHeader';
+      const handleToggle = (): void => {
         // Without this scroll, collapsing a group from its middle would skip the groups after it.
-        if (target === 'StickyHeader') await listRef.current?.scrollToIndex({ index: itemIndex });
-        setExpanded(item.group.equipmentType, !item.isExpanded);
+        if (isSticky) scrollToItem(itemIndex);
+        setExpanded(group.equipmentType, !isExpanded);
       };
-      return <GroupHeader group={item.group} isExpanded={item.isExpanded} onPress={handleToggle} />;
+      return (
+        <GroupHeader
+          group={group}
+          isExpanded={isExpanded}
+          isSticky={isSticky}
+          onPress={handleToggle}
+        />
+      );
     }
 
     const { checklist, isFirst, isLast } = item;
     return (
-      <View style={[styles.row, isLast && styles.lastRow]}>
+      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
         <RowGroupItem isFirst={isFirst} isLast={isLast}>
           <ChecklistRow
             checklist={checklist}
@@ -122,5 +135,6 @@ export function ChecklistList({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg },
+  firstRow: { paddingTop: SPACING.xs / 2 },
   lastRow: { paddingBottom: SPACING.sm },
 });

@@ -14,7 +14,7 @@ test('a row shows the tag, No count, status, title, name, location and progress'
   await renderProjectDetail({ server });
 
   expect(await screen.findByRole('button', { name: /^AHU-1,/ })).toHaveTextContent(
-    ['AHU-1', '1 No', 'In progress', 'Pre-start checks', 'Lobby air handler · Roof', '2/4'].join(
+    ['AHU-1', '1 No', 'In progress', 'Pre-start checks', '2/4', 'Lobby air handler · Roof'].join(
       '',
     ),
   );

@@ -30,30 +30,29 @@ export function ChecklistRow({
   const progress = getProgressFraction(checklist);
   // Imported lists often repeat the tag as the name.
   const details = compact([equipmentName !== equipmentTag && equipmentName, location]);
-  const labelParts = [
-    equipmentTag,
-    title,
-    ...details,
-    badge.label,
-    `${answeredCount} of ${requiredCount} answered`,
-    noCount > 0 && `${noCount} No`,
-  ];
+  const progressLabel = `${answeredCount}/${requiredCount}`;
+  const noLabel = noCount > 0 && `${noCount} No`;
+  const labelParts = [equipmentTag, noLabel, badge.label, title, progressLabel, ...details];
 
   return (
     <Row aria-label={compact(labelParts).join(', ')} onPress={onPress}>
       <View style={styles.badges}>
-        <View style={styles.identity}>
-          <Tag tag={equipmentTag} />
-          {noCount > 0 && <Badge label={`${noCount} No`} tone="error" />}
+        <Tag tag={equipmentTag} />
+        {noLabel && <Badge label={noLabel} tone="error" />}
+        <View style={styles.status}>
+          <Badge {...badge} />
         </View>
-        <Badge {...badge} />
       </View>
-      <View style={styles.summary}>
-        <View style={styles.text}>
-          <Text variant="bodyStrong">{title}</Text>
-          {details.length > 0 && <Text variant="secondary">{details.join(' · ')}</Text>}
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="mono" color="textSecondary">
+            {progressLabel}
+          </Text>
         </View>
-        <Text variant="mono" color="textSecondary">{`${answeredCount}/${requiredCount}`}</Text>
+        {details.length > 0 && <Text variant="secondary">{details.join(' · ')}</Text>}
       </View>
       <ProgressBar
         variant="thin"
@@ -66,19 +65,9 @@ export function ChecklistRow({
 }
 
 const styles = StyleSheet.create({
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
-  identity: { flexDirection: 'row', flexShrink: 1, alignItems: 'flex-start', gap: SPACING.sm },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginVertical: SPACING.xs / 2,
-  },
-  text: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
+  status: { marginLeft: 'auto', maxWidth: '100%' },
+  text: { marginVertical: SPACING.xs / 2 },
+  titleRow: { flexDirection: 'row', gap: SPACING.md },
+  title: { flex: 1 },
 });

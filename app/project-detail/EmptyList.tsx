@@ -46,8 +46,8 @@ export function EmptyList({
       <View style={styles.emptySegment}>
         <EmptyState
           icon="clipboard-text-outline"
-          title={`No ${noun}s in this project yet`}
-          message="They appear here when your project team adds them."
+          title={`No ${noun}s yet`}
+          message="Your project team adds them. Pull down to check again."
         >
           {otherSegmentButton}
         </EmptyState>
@@ -62,9 +62,7 @@ export function EmptyList({
       icon={isFilteredOut ? 'filter-outline' : 'magnify'}
       title={`No ${noun}s match ${isFilteredOut ? 'these filters' : `“${query}”`}`}
       message={
-        isFilteredOut
-          ? 'Clear the filters to see the rest.'
-          : 'Try part of the tag, or scan the label on the unit.'
+        isFilteredOut ? 'Clear the filters to see the rest.' : 'Try part of the tag, or scan it.'
       }
       style={styles.banner}
     >
@@ -74,6 +72,6 @@ export function EmptyList({
 }
 
 const styles = StyleSheet.create({
-  emptySegment: { paddingTop: SPACING.xl },
+  emptySegment: { paddingTop: SPACING.sm },
   banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
 });

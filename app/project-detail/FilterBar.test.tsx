@@ -36,6 +36,15 @@ test('a location lists only its checklists', async () => {
   await expectRowTags(['VAV-2']);
 });
 
+test('a filter shows the matches of a collapsed group', async () => {
+  await renderProjectDetail();
+  await pressButton(/^VAV boxes/);
+
+  await selectLocation('Level 2');
+
+  await expectRowTags(['VAV-2']);
+});
+
 test('an active filter says how many rows it hides', async () => {
   await renderProjectDetail();
 

@@ -42,6 +42,15 @@ export function FilterBar({ criteria, locations, onChange }: FilterBarProps): Re
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.row, styles.content]}
       >
+        {locations.length > 0 && (
+          <Chip
+            label=""
+            aria-label="Filter by location"
+            icon="map-marker-outline"
+            tone={criteria.location === null ? 'surface' : 'inverse'}
+            onPress={openSheet}
+          />
+        )}
         <View role="radiogroup" aria-label="Status" style={styles.row}>
           {STATUS_FILTERS.map(({ status, label }) => (
             <FilterChip
@@ -53,15 +62,6 @@ export function FilterBar({ criteria, locations, onChange }: FilterBarProps): Re
             />
           ))}
         </View>
-        {locations.length > 0 && (
-          <Chip
-            label=""
-            aria-label="Filter by location"
-            icon="map-marker-outline"
-            tone={criteria.location === null ? 'surface' : 'inverse'}
-            onPress={openSheet}
-          />
-        )}
       </ScrollView>
       {isSheetOpen && (
         <LocationSheet

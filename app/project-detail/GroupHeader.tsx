@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,10 +12,16 @@ import type { ChecklistGroup } from '@/lib/projects/filterChecklists';
 interface GroupHeaderProps {
   group: ChecklistGroup;
   isExpanded: boolean;
+  isSticky: boolean;
   onPress: () => void;
 }
 
-export function GroupHeader({ group, isExpanded, onPress }: GroupHeaderProps): ReactElement {
+export function GroupHeader({
+  group,
+  isExpanded,
+  isSticky,
+  onPress,
+}: GroupHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const { equipmentType, checklists } = group;
   const submittedCount = checklists.filter(({ status }) => status !== 'open').length;
@@ -36,12 +43,13 @@ export function GroupHeader({ group, isExpanded, onPress }: GroupHeaderProps): R
           <Text variant="secondary">{summary}</Text>
         </View>
       </Row>
+      {isSticky && <Divider />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   text: {
     flexDirection: 'row',
     flexWrap: 'wrap',

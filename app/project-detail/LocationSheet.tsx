@@ -33,6 +33,7 @@ export function LocationSheet({
   return (
     <OptionSheet
       isVisible
+      isFullHeight
       title="Location"
       options={foldedQuery === '' ? [ALL_LOCATIONS, ...matches] : matches}
       selectedValue={selectedLocation}

@@ -32,7 +32,7 @@ describe('segments', () => {
 
     await app.user.press(screen.getByRole('tab', { name: 'Functional Tests' }));
 
-    expect(await screen.findByText('No functional tests in this project yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No functional tests yet')).toBeOnTheScreen();
   });
 });
 
@@ -172,6 +172,17 @@ describe('navigation', () => {
     });
   });
 
+  test('a scanned checklist opens in three taps from launch, when its unit has several', async () => {
+    const app = await renderProjectDetail({ isOnline: false });
+
+    await pressButton('Scan a tag');
+    await screen.findByTestId('barcode-scanner');
+    await app.camera.emitScan('AHU-1');
+    await pressButton(/Safeties/);
+
+    expect(app.getCurrentRoute().params).toMatchObject({ checklistId: 'functional-test-1' });
+  });
+
   test('a row shows an answer after the user returns from its checklist', async () => {
     const app = await renderProjectDetail({ isOnline: false });
     await pressButton(/^AHU-1,/);
@@ -179,9 +190,7 @@ describe('navigation', () => {
 
     await pressButton('Back');
 
-    expect(
-      await screen.findByRole('button', { name: /^AHU-1,.*1 of 4 answered/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^AHU-1,.*1\/4/ })).toBeOnTheScreen();
   });
 });
 

@@ -22,7 +22,7 @@ export function SearchBar({ query, onChangeQuery, onScan }: SearchBarProps): Rea
     <View style={styles.row}>
       <SearchField
         label="Search"
-        placeholder="Tag, equipment or checklist"
+        placeholder="Tag, name or checklist"
         value={query}
         onChangeText={onChangeQuery}
         containerStyle={styles.field}

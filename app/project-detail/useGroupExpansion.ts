@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import type { ListCriteria } from '@/lib/projects/filterChecklists';
+
 type ExpandedByType = ReadonlyMap<string, boolean>;
 
 interface GroupExpansion {
@@ -9,14 +11,15 @@ interface GroupExpansion {
 
 const NO_CHOICES: ExpandedByType = new Map();
 
-/** Keeps the user's choices for each query apart, so a collapsed group hides no new match. */
-export function useGroupExpansion(query: string): GroupExpansion {
-  const [choicesByQuery, setChoicesByQuery] = useState(new Map<string, ExpandedByType>());
-  const expandedByType = choicesByQuery.get(query) ?? NO_CHOICES;
+/** Each search and filter has its own choices, so a collapsed group hides no new match. */
+export function useGroupExpansion(criteria: ListCriteria): GroupExpansion {
+  const criteriaKey = JSON.stringify(criteria);
+  const [choicesByCriteria, setChoicesByCriteria] = useState(new Map<string, ExpandedByType>());
+  const expandedByType = choicesByCriteria.get(criteriaKey) ?? NO_CHOICES;
 
   function setExpanded(equipmentType: string, isExpanded: boolean): void {
     const choices = new Map(expandedByType).set(equipmentType, isExpanded);
-    setChoicesByQuery(new Map(choicesByQuery).set(query, choices));
+    setChoicesByCriteria(new Map(choicesByCriteria).set(criteriaKey, choices));
   }
 
   return { expandedByType, setExpanded };

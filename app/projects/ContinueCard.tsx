@@ -20,7 +20,7 @@ export function ContinueCard({ checklist }: ContinueCardProps): ReactElement {
   return (
     <Card
       tone="info"
-      aria-label={`Continue ${equipmentTag}, ${title}, ${answeredCount} of ${requiredCount} answered`}
+      aria-label={`Continue ${equipmentTag}, ${title}, ${answeredCount}/${requiredCount} answered`}
       onPress={() => navigation.navigate('Checklist', { checklistId: id })}
     >
       <Text variant="label">Continue</Text>

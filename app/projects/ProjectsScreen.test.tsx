@@ -124,7 +124,7 @@ describe('Continue', () => {
   test('opens the last checklist in one tap from launch', async () => {
     const app = await relaunchAfterOpeningChecklist();
 
-    await pressButton('Continue AHU-2, Pre-start checks, 1 of 4 answered');
+    await pressButton('Continue AHU-2, Pre-start checks, 1/4 answered');
 
     expect(app.getCurrentRoute()).toMatchObject({
       name: 'Checklist',

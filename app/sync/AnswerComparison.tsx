@@ -92,8 +92,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   side: {
     gap: SPACING.xs / 2,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADII.control,
   },
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   row: { gap: SPACING.md, padding: SPACING.lg - BORDER_WIDTHS.outline },
   heading: { gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minWidth: '48%' },
+  action: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACING.xs },
 });

@@ -9,7 +9,6 @@ import {
   submitFirstChecklist,
 } from '@/tests/support/app/syncScreen';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
-import { addVavBoxes } from '@/tests/support/fakeServer/vavBoxes';
 
 /** Holds each request with `method` until the returned function is called. */
 function pauseRequests(server, method: string) {

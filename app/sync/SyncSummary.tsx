@@ -15,7 +15,10 @@ export function SyncSummary(): ReactElement {
   const navigation = useNavigation();
   const status = useSelector(selectSyncStatus);
   const isSessionExpired = useSelector(selectSyncState).failure === 'session_expired';
-  const { startSync, isSyncing } = useManualSync('Sync finished.');
+  // A confirmation would contradict a red status, and cover the actions of its cards.
+  const { startSync, isSyncing } = useManualSync(
+    status.kind === 'needs_attention' ? undefined : 'Sync finished.',
+  );
 
   return (
     <View style={styles.summary}>

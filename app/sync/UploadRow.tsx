@@ -21,6 +21,7 @@ export function UploadRow({ upload }: UploadRowProps): ReactElement {
         tag={equipmentTag}
         title={`Question ${question.number}`}
         titleVariant="secondary"
+        numberOfLines={1}
       />
       <UploadProgress photo={photo} />
       {photo.attempts > 0 && <Text variant="secondary">Interrupted. Retries by itself.</Text>}

@@ -31,7 +31,7 @@ export async function renderProjectDetail({
 /** FlashList recycles rows, so their order on screen is that of their offsets, not of the tree. */
 export function getRowTags(): string[] {
   return screen
-    .queryAllByLabelText(/ of \d+ answered/)
+    .queryAllByLabelText(/, \d+\/\d+/)
     .sort((first, second) => getListOffset(first) - getListOffset(second))
     .map((row) => (row.props['aria-label'] ?? row.props.accessibilityLabel).split(',')[0]);
 }
