@@ -53,5 +53,5 @@ export function ChecklistBanners({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: SPACING.lg },
+  container: { marginTop: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { SPACING } from '@/constants/theme';
 
 interface ChecklistFooterProps {
   /** The number of unanswered required questions. */
@@ -30,7 +31,7 @@ export function ChecklistFooter({
       <Button
         label={`Next · ${remainingCount} left`}
         icon="arrow-down"
-        style={styles.fill}
+        style={styles.next}
         onPress={onNext}
       />
     </ScreenFooter>
@@ -39,4 +40,6 @@ export function ChecklistFooter({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The narrow spacing keeps a three-digit count on one line at a width of 320.
+  next: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
 });

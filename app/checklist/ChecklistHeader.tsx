@@ -12,6 +12,8 @@ import { getProgressFraction } from '@/lib/checklists/progress';
 
 /** A longer tag leaves no room beside it for the equipment's name. */
 const MAX_INLINE_TAG_LENGTH = 12;
+/** A longer tag does not fit on two lines. On one line it keeps its start and its end. */
+const MAX_WRAPPED_TAG_LENGTH = 36;
 
 interface ChecklistHeaderProps {
   checklist: Checklist;
@@ -30,7 +32,10 @@ export function ChecklistHeader({ checklist, onBack }: ChecklistHeaderProps): Re
       trailing={<SyncStatusChip size="compact" />}
       title={
         <>
-          <Tag tag={equipmentTag} numberOfLines={1} />
+          <Tag
+            tag={equipmentTag}
+            numberOfLines={equipmentTag.length > MAX_WRAPPED_TAG_LENGTH ? 1 : 2}
+          />
           {!isTagLong && (
             <View style={styles.fill}>
               {details.map((detail, index) => (

@@ -94,6 +94,7 @@ export function QuestionList({ content, jumpTarget, header }: QuestionListProps)
       ListHeaderComponent={header}
       renderScrollComponent={renderScrollView}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,

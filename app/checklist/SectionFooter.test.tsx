@@ -34,11 +34,11 @@ test('Undo clears the marked questions and keeps an earlier N/A', async () => {
 
 test('the footer keeps its height when the last answer removes its button', async () => {
   await renderChecklist({ server: createServerWithAnswers({ doors: 'yes' }) });
-  const footer = screen.getByRole('button', { name: 'Mark the rest N/A in Casing' }).parent;
-  await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 68 } } });
+  const content = screen.getByRole('button', { name: 'Mark the rest N/A in Casing' }).parent;
+  await fireEvent(content, 'layout', { nativeEvent: { layout: { width: 400, height: 68 } } });
 
   await selectChoice('1.2', 'Yes');
 
-  expect(footer).not.toHaveTextContent(/Mark the rest/);
-  expect(footer).toHaveStyle({ minHeight: 68 });
+  expect(content).not.toHaveTextContent(/Mark the rest/);
+  expect(content.parent).toHaveStyle({ minHeight: 68 });
 });

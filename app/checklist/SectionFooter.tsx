@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/IconText';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TOUCH_TARGETS } from '@/constants/theme';
 import type { Section } from '@/lib/checklists/sections';
 
 import { useChecklistEditor } from './ChecklistEditor';
@@ -22,8 +22,17 @@ export const SectionFooter = memo(function SectionFooter({
   const editor = useChecklistEditor();
 
   return (
-    <RetainedHeightView style={styles.footer}>
-      {hasUnansweredChoices ? (
+    <RetainedHeightView
+      style={styles.footer}
+      placeholder={
+        !hasUnansweredChoices && (
+          <IconText icon="check-all" style={styles.status}>
+            Section {section.number} checks answered
+          </IconText>
+        )
+      }
+    >
+      {hasUnansweredChoices && (
         <Button
           label="Mark the rest N/A"
           aria-label={`Mark the rest N/A in ${section.title}`}
@@ -32,16 +41,12 @@ export const SectionFooter = memo(function SectionFooter({
           icon="playlist-minus"
           onPress={() => editor.markNotApplicable(getChoiceQuestionIds(section))}
         />
-      ) : (
-        <IconText icon="check-all" style={styles.status}>
-          Section {section.number} checks answered
-        </IconText>
       )}
     </RetainedHeightView>
   );
 });
 
 const styles = StyleSheet.create({
-  footer: { justifyContent: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  status: { alignSelf: 'center' },
+  footer: { marginTop: SPACING.md },
+  status: { alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGETS.medium },
 });

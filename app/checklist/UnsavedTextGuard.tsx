@@ -1,7 +1,9 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
 import type { DraftStore } from '@/lib/answers/DraftStore';
 
 interface UnsavedTextGuardProps {
@@ -23,22 +25,27 @@ export function UnsavedTextGuard({ draftStore }: UnsavedTextGuardProps): ReactEl
     else setBlockedAction(action);
   });
 
+  function closeDialog(): void {
+    setBlockedAction(null);
+  }
+
   function handleDiscard(): void {
     draftStore.discardDrafts();
-    setBlockedAction(null);
+    closeDialog();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
   return (
-    <ConfirmDialog
+    <Dialog
       isVisible={blockedAction !== null}
-      isDestructive
       title="Your text is not saved"
-      message="Free up space on this phone and try again. If you leave now, the text that you just typed is lost."
-      confirmLabel="Discard and leave"
-      cancelLabel="Keep editing"
-      onConfirm={handleDiscard}
-      onCancel={() => setBlockedAction(null)}
-    />
+      onDismiss={closeDialog}
+    >
+      <Text>
+        Free up space on this phone and try again. If you leave now, you lose what you typed.
+      </Text>
+      <Button label="Keep editing" onPress={closeDialog} />
+      <Button label="Discard and leave" variant="danger" onPress={handleDiscard} />
+    </Dialog>
   );
 }

@@ -141,6 +141,18 @@ describe('with a full disk', () => {
     ).toEqual([]);
   });
 
+  test('the error ends when another edit answers the question', async () => {
+    const app = await renderChecklist({ isOnline: false });
+    const freeSpace = await fillDisk(app);
+    await app.user.press(getChoice('1.1', 'Yes'));
+    await screen.findByText('Not saved');
+    await freeSpace();
+
+    await pressButton('Mark the rest N/A in Casing');
+
+    expect(await withinQuestion('1.1').findByText(/Saved on this phone/)).toBeVisible();
+  });
+
   test('the same tap works once there is space', async () => {
     const app = await renderChecklist({ isOnline: false });
     const freeSpace = await fillDisk(app);

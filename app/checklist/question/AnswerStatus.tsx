@@ -23,23 +23,26 @@ export function AnswerStatus({ hasSaveFailed, ...content }: AnswerStatusProps): 
   const [wasRejected, setWasRejected] = useState(isRejected);
   if (isRejected && !wasRejected) setWasRejected(true);
 
+  const resolvedPlaceholder = (
+    <View style={[styles.placeholder, { backgroundColor: colors.background }]}>
+      <IconText icon="check-circle-outline" variant="secondaryStrong">
+        Resolved
+      </IconText>
+    </View>
+  );
+
   return (
-    <RetainedHeightView style={styles.container}>
-      <SaveStatusLine
-        questionId={question.id}
-        field="value"
-        answer={answer}
-        hasSaveFailed={hasSaveFailed}
-      />
-      <ReplacedAnswerLine question={question} answer={answer} />
-      <RejectionNotice {...content} />
-      {wasRejected && !isRejected && (
-        <View style={[styles.placeholder, { backgroundColor: colors.background }]}>
-          <IconText icon="check-circle-outline" variant="secondaryStrong">
-            Resolved
-          </IconText>
-        </View>
-      )}
+    <RetainedHeightView placeholder={wasRejected && !isRejected && resolvedPlaceholder}>
+      <View style={styles.container}>
+        <SaveStatusLine
+          questionId={question.id}
+          field="value"
+          answer={answer}
+          hasSaveFailed={hasSaveFailed}
+        />
+        <ReplacedAnswerLine question={question} answer={answer} />
+        <RejectionNotice {...content} />
+      </View>
     </RetainedHeightView>
   );
 }
@@ -48,6 +51,7 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   placeholder: {
     flexGrow: 1,
+    marginTop: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,

@@ -31,7 +31,8 @@ export const QuestionCard = memo(function QuestionCard({
   const { colors } = useAppTheme();
   const editor = useChecklistEditor();
   const { isNoteOpen, toggleNote, noteFieldProps } = useNoteExpander(question.id, answer);
-  const [hasChoiceFailed, setHasChoiceFailed] = useState(false);
+  // The value that a failed tap left in place. The error is shown until the value changes.
+  const [valueAtFailure, setValueAtFailure] = useState<string | null>();
   const value = answer?.value ?? null;
   const isChoiceQuestion = question.type === 'yes_no_na';
 
@@ -42,7 +43,7 @@ export const QuestionCard = memo(function QuestionCard({
   async function handleChoicePress(choice: Choice): Promise<void> {
     const saveChoice = choice === value ? editor.clearChoice : editor.selectChoice;
     const isSaved = await saveChoice(question, choice);
-    setHasChoiceFailed(!isSaved);
+    setValueAtFailure(isSaved ? undefined : value);
   }
 
   return (
@@ -102,7 +103,7 @@ export const QuestionCard = memo(function QuestionCard({
         question={question}
         answer={answer}
         photos={photos}
-        hasSaveFailed={hasChoiceFailed}
+        hasSaveFailed={valueAtFailure === value}
       />
     </Card>
   );

@@ -35,20 +35,20 @@ interface SaveStatusLineProps extends DraftKey {
   hasSaveFailed?: boolean;
 }
 
-/** The author, time and saved state of a value or a note. Its height is the same in every state. */
+/** The author, time and saved state of a value or a note. A save never changes its height. */
 export function SaveStatusLine({
   questionId,
   field,
   answer,
   hasSaveFailed = false,
-}: SaveStatusLineProps): ReactElement {
+}: SaveStatusLineProps): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
   const draftStatus = useDraftStatus({ questionId, field });
   const revision = answer && getRevision(answer, field);
   const authorName = useUserName(revision?.authorId ?? null);
 
   function getStatus(): Status {
-    if (hasSaveFailed || draftStatus === 'failed') return FAILED_STATUS;
+    if (hasSaveFailed) return FAILED_STATUS;
     if (draftStatus === 'unsaved') return SAVING_STATUS;
     if (!answer || !revision?.content) {
       return { icon: 'circle-outline', label: EMPTY_LABELS[field] };
@@ -57,6 +57,9 @@ export function SaveStatusLine({
     const time = formatShortTime(revision.capturedAt);
     return { ...status, label: `${authorName}, ${time} · ${status.label}` };
   }
+
+  // DraftField shows this failure, with its retry button.
+  if (draftStatus === 'failed') return null;
 
   const { icon, label, color } = getStatus();
   const lineCount = width / fontScale >= MIN_SINGLE_LINE_WIDTH ? 1 : 2;
