@@ -94,8 +94,8 @@ describe.for([
     await syncUntilIdle(backlog.session);
     expect(stack.proxy.getRequests().some(({ status }) => status !== 200)).toBe(true);
     restoreConnections();
-    // The response waits for a replacement worker, which can take longer than a device's timeout.
-    await stack.integration.GET('/health');
+    // A replacement worker can take longer to start than a device's request timeout.
+    await waitFor(() => stack.integration.GET('/health'));
     await syncUntilIdle(backlog.session);
     return backlog;
   }
