@@ -5,12 +5,13 @@ import { buildJpegBytes } from '@/tests/support/fakeServer/records';
 import {
   attachPhoto,
   CHECKLIST_ID,
+  getPhoto,
   listOutboxItems,
   syncUntilIdle,
 } from '@/tests/support/session/sessionActions';
 import { createSyncedSession } from '@/tests/support/session/testSession';
 
-import { addPhoto, deletePhoto, PhotoLimitError } from './editPhotos';
+import { addPhoto, deletePhoto, PhotoLimitError, retryFailedPhoto } from './editPhotos';
 
 const QUESTION_KEY = { checklistId: CHECKLIST_ID, questionId: 'doors' };
 
@@ -75,4 +76,26 @@ test("a teammate's photo cannot be deleted", async () => {
   await session.sync.syncNow();
 
   await expect(deletePhoto(session, photo)).rejects.toThrow('not the current user');
+});
+
+test('deleting a photo that a pull has removed queues nothing', async () => {
+  const { server, session } = await createSyncedSession();
+  const photo = await attachPhoto(session, 'doors');
+  await syncUntilIdle(session);
+  server.updateRecord('photos', photo.id, { deleted: true });
+  await syncUntilIdle(session);
+
+  await deletePhoto(session, photo);
+
+  expect(await listOutboxItems(session)).toEqual([]);
+});
+
+test('retrying a photo whose upload has since succeeded leaves it uploaded', async () => {
+  const { session } = await createSyncedSession();
+  const photo = await attachPhoto(session, 'doors');
+  await syncUntilIdle(session);
+
+  await retryFailedPhoto(session, photo);
+
+  expect(await getPhoto(session, photo.id)).toMatchObject({ uploadState: 'uploaded' });
 });

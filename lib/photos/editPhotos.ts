@@ -8,7 +8,7 @@ import { deleteOutboxItems, insertOutboxItem, selectOutboxItems } from '@/lib/ou
 import { runEdit } from '@/lib/outbox/runEdit';
 import type { UserContext } from '@/lib/session/UserContext';
 
-import { deletePhotoRows, listPhotos, type Photo, requeuePhoto } from './photoRows';
+import { deletePhotoRows, listPhotos, type Photo, requeuePhoto, selectPhotos } from './photoRows';
 
 export class PhotoLimitError extends Error {
   name = 'PhotoLimitError';
@@ -80,8 +80,12 @@ export function removeFailedPhoto(context: UserContext, photo: Photo): Promise<v
   });
 }
 
+/** Does nothing if the upload has succeeded since `photo` was read. */
 export function retryFailedPhoto(context: UserContext, photo: Photo): Promise<void> {
-  return runEdit(context, photo.checklistId, (transaction) => requeuePhoto(transaction, photo.id));
+  return runEdit(context, photo.checklistId, async (transaction) => {
+    const [storedPhoto] = await selectPhotos(transaction, 'id = ?', [photo.id]);
+    if (storedPhoto?.uploadState !== 'uploaded') await requeuePhoto(transaction, photo.id);
+  });
 }
 
 async function assertBelowPhotoLimit(transaction: Queryable, key: AnswerKey): Promise<void> {
@@ -99,6 +103,11 @@ async function queuePhotoDeletion(
   { device }: UserContext,
   { id, checklistId }: Photo,
 ): Promise<void> {
+  // A pull can remove the photo while the user confirms. The rejection of an item without a photo
+  // could be neither listed nor dismissed.
+  const [storedPhoto] = await selectPhotos(transaction, 'id = ?', [id]);
+  if (!storedPhoto) return;
+
   const items = await selectOutboxItems(transaction, 'checklistId = ? AND entityId = ?', [
     checklistId,
     id,
