@@ -67,7 +67,7 @@ export function getRevision(answer: AnswerContent, field: AnswerField): Revision
   return id && authorId && capturedAt ? { id, content: answer[field], authorId, capturedAt } : null;
 }
 
-function applyItem(content: AnswerContent, { id, payload }: AnswerItem): AnswerContent {
+export function applyItem(content: AnswerContent, { id, payload }: AnswerItem): AnswerContent {
   if (payload.field === 'note') {
     return {
       ...content,

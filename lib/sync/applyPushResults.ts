@@ -1,5 +1,7 @@
 import { zip } from 'es-toolkit';
 
+import { loadAnswerState, storeAnswer } from '@/lib/answers/answerRows';
+import { type AnswerItem, applyItem } from '@/lib/answers/computeAnswer';
 import type { OutboxResult } from '@/lib/api/types';
 import type { Queryable } from '@/lib/database/Database';
 import { deleteOutboxItems, getChecklistIds, type OutboxItem } from '@/lib/outbox/outboxItems';
@@ -17,6 +19,8 @@ export async function applyPushResults(
   for (const [item, result] of zip(items, results)) {
     if (!('code' in result)) {
       acceptedItems.push(item);
+      if (item.kind === 'answer_upsert' && !result.record)
+        await storeAcceptedAnswer(transaction, item);
       continue;
     }
     const isRequeued =
@@ -26,6 +30,12 @@ export async function applyPushResults(
   // Deleted after the rejections, which need to see the later items that replace them.
   await deleteOutboxItems(transaction, acceptedItems);
   return applyRecords(transaction, groupRecords(results), getChecklistIds(items));
+}
+
+/** A former member's replay gets no record, so the item is the server's last known content. */
+async function storeAcceptedAnswer(transaction: Queryable, item: AnswerItem): Promise<void> {
+  const state = await loadAnswerState(transaction, item.payload);
+  await storeAnswer(transaction, { ...state, serverContent: applyItem(state.serverContent, item) });
 }
 
 /** The server removes uploads whose metadata stays away too long. False for a deleted photo. */

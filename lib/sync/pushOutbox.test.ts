@@ -98,3 +98,16 @@ test('a batch that a proxy finds too large is sent one item at a time', async ()
 
   expect(await readSyncStatus(session)).toEqual({ kind: 'synced' });
 });
+
+test('an answer that is accepted without a record stays on the checklist', async () => {
+  const { server, session } = await createSyncedSession();
+  server.interceptRequest = ({ body }) => ({
+    status: 200,
+    body: { itemId: body.id, record: null },
+  });
+  await saveValue(session, 'doors', 'no');
+
+  await pushOutbox(session);
+
+  expect(await getAnswer(session, 'doors')).toMatchObject({ value: 'no', syncState: 'synced' });
+});
