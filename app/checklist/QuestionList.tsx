@@ -16,6 +16,8 @@ import { SectionHeader } from './SectionHeader';
 
 /** About three cards. Cards mount instead of being recycled, so they are prepared early. */
 const DRAW_DISTANCE = 750;
+/** A jump across more items than this is not animated. */
+const MAX_ANIMATED_ITEM_COUNT = 4;
 /** The space between the caret and the keyboard. It fits the rest of an empty text field. */
 const KEYBOARD_OFFSET = 80;
 
@@ -34,13 +36,18 @@ export function QuestionList({ content, jumpTarget, header }: QuestionListProps)
   const items = buildListItems(content);
   const isEditable = content.checklist.lock === null;
 
-  const scrollToQuestion = useEffectEvent((questionId: string | undefined) => {
+  const scrollToQuestion = useEffectEvent(async (questionId: string | undefined) => {
     const index = findScrollIndex(items, questionId);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+    if (index < 0 || !listRef.current) return;
+    const isNear =
+      Math.abs(index - listRef.current.getFirstVisibleIndex()) <= MAX_ANIMATED_ITEM_COUNT;
+    await listRef.current.scrollToIndex({ index, animated: isNear && !isMotionReduced });
+    // A distant item's offset is an estimate until the first scroll has measured its neighbours.
+    if (!isNear) await listRef.current?.scrollToIndex({ index, animated: false });
   });
 
   useEffect(() => {
-    if (isLoaded) scrollToQuestion(jumpTarget.questionId);
+    if (isLoaded) void scrollToQuestion(jumpTarget.questionId);
   }, [isLoaded, jumpTarget]);
 
   // The keys make a reused cell mount a new item, so no text field moves to another question.
