@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
@@ -21,6 +20,8 @@ import { GroupHeader } from './GroupHeader';
 import { buildListItems, getHeaderIndices, type ListItem } from './listItems';
 import { useGroupExpansion } from './useGroupExpansion';
 
+const RENDERED_SCREEN_COUNT = 7;
+
 interface ChecklistListProps {
   index: ChecklistIndex;
   criteria: ListCriteria;
@@ -36,14 +37,15 @@ export function ChecklistList({
 }: ChecklistListProps): ReactElement {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const firstVisibleIndexRef = useRef(0);
   const attentionIds = useOverviewQuery(['attentionChecklistIds'], ({ database }) =>
     listAttentionChecklistIds(database),
   );
   const { expandedByType, setExpanded } = useGroupExpansion(criteria);
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
 
   const { groups, hiddenCount } = filterChecklists(index, criteria);
@@ -54,32 +56,17 @@ export function ChecklistList({
     navigation.navigate('Checklist', { checklistId, listCriteria: criteria });
   }
 
-  function scrollToItem(itemIndex: number): void {
-    const offset = listRef.current?.getLayout(itemIndex)?.y ?? 0;
-    listRef.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
-  }
-
-  function renderItem({
-    item,
-    index: itemIndex,
-    target,
-  }: ListRenderItemInfo<ListItem>): ReactElement {
+  function renderItem({ item, index: itemIndex }: ListRenderItemInfo<ListItem>): ReactElement {
     if (item.type === 'header') {
       const { group, isExpanded } = item;
-      const isSticky = target === 'StickyHeader';
       const handleToggle = (): void => {
         // Without this scroll, collapsing a group from its middle would skip the groups after it.
-        if (isSticky) scrollToItem(itemIndex);
+        if (itemIndex < firstVisibleIndexRef.current) {
+          listRef.current?.scrollToIndex({ index: itemIndex, animated: false });
+        }
         setExpanded(group.equipmentType, !isExpanded);
       };
-      return (
-        <GroupHeader
-          group={group}
-          isExpanded={isExpanded}
-          isSticky={isSticky}
-          onPress={handleToggle}
-        />
-      );
+      return <GroupHeader group={group} isExpanded={isExpanded} onPress={handleToggle} />;
     }
 
     const { checklist, isFirst, isLast } = item;
@@ -96,16 +83,21 @@ export function ChecklistList({
     );
   }
 
+  // FlashList is not an option here: it can throw when its data shrinks, as it does in a search.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       testID="checklist-list"
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       stickyHeaderIndices={getHeaderIndices(items)}
-      maintainVisibleContentPosition={{ disabled: true }}
+      // On Android, clipping crashes a list whose sticky headers change.
+      removeClippedSubviews={false}
+      windowSize={RENDERED_SCREEN_COUNT}
+      onViewableItemsChanged={({ viewableItems }) => {
+        firstVisibleIndexRef.current = viewableItems[0]?.index ?? 0;
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={<SyncRefreshControl />}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -12,16 +11,10 @@ import type { ChecklistGroup } from '@/lib/projects/filterChecklists';
 interface GroupHeaderProps {
   group: ChecklistGroup;
   isExpanded: boolean;
-  isSticky: boolean;
   onPress: () => void;
 }
 
-export function GroupHeader({
-  group,
-  isExpanded,
-  isSticky,
-  onPress,
-}: GroupHeaderProps): ReactElement {
+export function GroupHeader({ group, isExpanded, onPress }: GroupHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const { equipmentType, checklists } = group;
   const submittedCount = checklists.filter(({ status }) => status !== 'open').length;
@@ -43,7 +36,6 @@ export function GroupHeader({
           <Text variant="secondary">{summary}</Text>
         </View>
       </Row>
-      {isSticky && <Divider />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import type { RootStackScreenProps } from '@/app/navigation/routes';
 import { SyncStatusChip } from '@/components/SyncStatusChip';
@@ -21,8 +21,9 @@ export function ProjectDetailScreen({
   const { projectId } = route.params;
   const projects = useProjects();
   const index = useChecklistIndex(projectId);
-  // Not deferred: FlashList updates its layouts while rendering, and throws if that is interrupted.
   const [criteria, setCriteria] = useState(createListCriteria('checklist'));
+  // A keystroke shows in the field before the list renders its results.
+  const listCriteria = useDeferredValue(criteria);
   const project = projects?.find(({ id }) => id === projectId);
 
   function updateCriteria(changes: Partial<ListCriteria>): void {
@@ -56,7 +57,7 @@ export function ProjectDetailScreen({
       {project && index && (
         <ChecklistList
           index={index}
-          criteria={criteria}
+          criteria={listCriteria}
           isShared={project.isShared}
           onChangeCriteria={updateCriteria}
         />

@@ -24,10 +24,11 @@ export function buildListItems(
   });
 }
 
+/** The indices are offset by one, because FlatList counts its own header as a child. */
 export function getHeaderIndices(items: ListItem[]): number[] {
   const indices: number[] = [];
   items.forEach((item, index) => {
-    if (item.type === 'header') indices.push(index);
+    if (item.type === 'header') indices.push(index + 1);
   });
   return indices;
 }

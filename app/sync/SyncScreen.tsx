@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
@@ -59,13 +58,11 @@ export function SyncScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title="Sync" />}>
-      <FlashList
+      <FlatList
         testID="sync-list"
         data={buildListItems(groups ?? [], pendingChanges ?? [], expandedCardKeys)}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
         ListHeaderComponent={SyncSummary}
