@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
 import { ScreenScrollView } from './ui/ScreenScrollView';
+import { useIsSmallScreen } from './ui/useIsSmallScreen';
 
 interface StepLayoutProps {
   navigationButton?: ReactNode;
@@ -12,12 +13,13 @@ interface StepLayoutProps {
 
 /** The layout of a sign-in or first sync step, which has no header. */
 export function StepLayout({ navigationButton, children }: StepLayoutProps): ReactElement {
+  const hasTopMargin = !useIsSmallScreen() && !navigationButton;
+
   return (
     <>
       {navigationButton && <View style={styles.navigationBar}>{navigationButton}</View>}
-      <ScreenScrollView padding={SPACING.xl} contentContainerStyle={styles.scrollContent}>
-        {!navigationButton && <View style={styles.topSpacer} />}
-        <View style={styles.content}>{children}</View>
+      <ScreenScrollView padding={SPACING.xl}>
+        <View style={[styles.content, hasTopMargin && styles.topMargin]}>{children}</View>
       </ScreenScrollView>
     </>
   );
@@ -25,8 +27,6 @@ export function StepLayout({ navigationButton, children }: StepLayoutProps): Rea
 
 const styles = StyleSheet.create({
   navigationBar: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
-  scrollContent: { gap: 0 },
-  // Collapses on a small phone.
-  topSpacer: { flexGrow: 1, maxHeight: SPACING.xxl + SPACING.lg },
+  topMargin: { marginTop: SPACING.xxl + SPACING.lg },
   content: { gap: SPACING.xl },
 });

@@ -8,6 +8,7 @@ import { selectSyncStatus } from '@/store/syncStatusSlice';
 
 import { getSyncStatusAppearance } from './syncStatusAppearance';
 import { Chip } from './ui/Chip';
+import { useIsSmallScreen } from './ui/useIsSmallScreen';
 
 interface SyncStatusChipProps {
   /** A compact chip shows the icon and count only; screen readers still speak the whole label. */
@@ -18,6 +19,7 @@ export function SyncStatusChip({ size = 'full' }: SyncStatusChipProps): ReactEle
   const navigation = useNavigation();
   const status = useSelector(selectSyncStatus);
   const { label, tone, icon } = getSyncStatusAppearance(status);
+  const isIconHidden = useIsSmallScreen() && size === 'full' && status.kind !== 'synced';
   const compactLabel = status.kind === 'synced' ? '' : String(status.count);
 
   return (
@@ -25,7 +27,7 @@ export function SyncStatusChip({ size = 'full' }: SyncStatusChipProps): ReactEle
       label={size === 'full' ? label : compactLabel}
       aria-label={label}
       accessibilityHint="Opens Sync"
-      icon={icon}
+      icon={isIconHidden ? undefined : icon}
       tone={tone}
       onPress={() => navigation.navigate('Tabs', { screen: 'Sync' }, { pop: true })}
       style={styles[size]}

@@ -26,7 +26,13 @@ export function ProfileCard({ account }: ProfileCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
   avatar: { padding: SPACING.sm, borderRadius: RADII.control },
-  text: { flex: 1, gap: SPACING.xs / 2 },
+  text: { flexShrink: 1, gap: SPACING.xs / 2 },
 });

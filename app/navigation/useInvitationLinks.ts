@@ -18,7 +18,7 @@ export function useInvitationLinks(): void {
     if (!email) return;
 
     if (session?.user.email === email && session.sync.getState().failure !== 'session_expired') {
-      showToast({ message: 'You are already signed in. New projects appear in Projects.' });
+      showToast({ message: 'You are already signed in. Checking for new projects.' });
       void session.sync.syncNow();
     } else {
       navigationRef.navigate('SignIn', { email });

@@ -18,7 +18,7 @@ export function UnsyncedChangesBanner({
       tone="warning"
       icon="cloud-upload-outline"
       title={`${account.displayName} has ${formatCount(count, 'change')} waiting`}
-      message={`This work is saved on this phone, and is sent when ${account.email} signs in.`}
+      message="Saved on this phone, and sent once they sign in."
     />
   );
 }

@@ -71,6 +71,7 @@ export function Button({
       style={[
         styles.button,
         { minHeight: TOUCH_TARGETS[size] },
+        variant === 'primary' && styles.primary,
         isQuiet && styles.quiet,
         iconPosition === 'trailing' && styles.reversed,
         style,
@@ -100,6 +101,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
+  // A primary button fills its row, so less padding only keeps its label from wrapping.
+  primary: { paddingHorizontal: SPACING.sm },
   quiet: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
   reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -24,9 +24,9 @@ export function Chip({
 
   return (
     <PressableSurface aria-label={label} tone={tone} style={[styles.chip, style]} {...controlProps}>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={label === '' ? 24 : 18} color={color} />}
       {label !== '' && (
-        <Text variant="chip" color={color} numberOfLines={2} style={styles.label}>
+        <Text variant="chip" color={color} numberOfLines={3} style={styles.label}>
           {label}
         </Text>
       )}
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

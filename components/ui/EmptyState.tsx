@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   illustration: { padding: SPACING.xl },
   text: { alignSelf: 'stretch', gap: SPACING.sm },
   centered: { textAlign: 'center' },
-  actions: { gap: SPACING.lg, minWidth: 184, maxWidth: '100%' },
+  actions: { gap: SPACING.lg, minWidth: 232, maxWidth: '100%' },
 });

@@ -21,7 +21,7 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): 
       style={[
         styles.item,
         { backgroundColor: colors.surface, borderColor: colors.outline },
-        isFirst && styles.first,
+        isFirst ? styles.first : styles.following,
         isLast && styles.last,
       ]}
     >
@@ -42,6 +42,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
+  // Equal heights keep a recycled row from leaving a gap in the border.
+  following: { paddingTop: BORDER_WIDTHS.outline - BORDER_WIDTHS.divider },
   last: {
     borderBottomWidth: BORDER_WIDTHS.outline,
     borderBottomLeftRadius: RADII.card,

@@ -58,7 +58,13 @@ export function ScreenHeader({
           )}
           <View style={[styles.row, styles.title, (onBack ?? onClose) && styles.shrinkable]}>
             {typeof title === 'string' ? (
-              <Text role="heading" variant={titleVariant} numberOfLines={2} style={styles.heading}>
+              <Text
+                role="heading"
+                variant={titleVariant}
+                maxFontSizeMultiplier={titleVariant === 'title' ? 1 : MAX_FIXED_TEXT_SCALE}
+                numberOfLines={2}
+                style={styles.heading}
+              >
                 {title}
               </Text>
             ) : (
