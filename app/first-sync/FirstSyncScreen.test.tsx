@@ -6,7 +6,7 @@ import {
   createFakeServer,
   createFakeServerWithProject,
 } from '@/tests/support/fakeServer/fakeServer';
-import { buildProject } from '@/tests/support/fakeServer/records';
+import { buildChecklist, buildProject } from '@/tests/support/fakeServer/records';
 
 const SERVER_ERROR = { status: 500, body: 'Internal Server Error' };
 const NO_MEMBERSHIP_TITLE = 'No projects shared with you yet';
@@ -96,6 +96,18 @@ describe('without a membership', () => {
     await pressButton('Check again');
 
     expect(await screen.findByText('Harbor Clinic')).toBeOnTheScreen();
+  });
+
+  test('Check again shows progress until the last page of a new project', async () => {
+    const app = await renderWithoutMembership();
+    app.server.addRecords({ projects: [buildProject()], checklists: [buildChecklist()] });
+    app.server.pageSize = 1;
+    app.server.interceptRequest = ({ query }) =>
+      query.get('since') === '1' && new Promise(() => {});
+
+    await pressButton('Check again');
+
+    expect(await screen.findByText('50%')).toBeOnTheScreen();
   });
 
   test('Check again reports a lost connection', async () => {

@@ -6,10 +6,11 @@ import { StepHeading } from '@/components/StepHeading';
 import { StepLayout } from '@/components/StepLayout';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { useOverviewQuery } from '@/hooks/useOverviewQuery';
 import { getFirstSyncProgress } from '@/lib/sync/firstSyncProgress';
 import { firstSyncFinished } from '@/store/sessionSlice';
-import { selectSyncCounts, selectSyncState } from '@/store/syncStatusSlice';
+import { selectSyncState } from '@/store/syncStatusSlice';
 
 import { InterruptedStep } from './InterruptedStep';
 import { NoMembershipView } from './NoMembershipView';
@@ -18,13 +19,13 @@ import { ProgressCard } from './ProgressCard';
 export function FirstSyncScreen(): ReactElement {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
+  const isSmallScreen = useIsSmallScreen();
   const { nextRetryAt } = useSelector(selectSyncState);
-  const { lastSyncAt, missingImageCount } = useSelector(selectSyncCounts);
   const progress =
     useOverviewQuery(['firstSyncProgress'], ({ database }) => getFirstSyncProgress(database)) ??
     null;
   const projectCount = progress?.projects.totalCount;
-  const isComplete = Boolean(projectCount) && lastSyncAt !== null && missingImageCount === 0;
+  const isComplete = projectCount !== 0 && progress?.fraction === 1;
 
   useEffect(() => {
     if (isComplete && isFocused) dispatch(firstSyncFinished());
@@ -35,7 +36,7 @@ export function FirstSyncScreen(): ReactElement {
   return (
     <Screen background="surface">
       <StepLayout>
-        <Logo height={68} />
+        {!isSmallScreen && <Logo height={68} />}
         {nextRetryAt === null ? (
           <>
             <StepHeading title="Getting you ready to work offline">

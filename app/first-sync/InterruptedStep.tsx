@@ -11,7 +11,7 @@ import { useSession } from '@/contexts/SessionContext';
 import type { FirstSyncProgress } from '@/lib/sync/firstSyncProgress';
 import type { SyncFailure } from '@/lib/sync/SyncState';
 import { firstSyncFinished } from '@/store/sessionSlice';
-import { selectSyncCounts, selectSyncState } from '@/store/syncStatusSlice';
+import { selectSyncState } from '@/store/syncStatusSlice';
 
 import { ProgressCard } from './ProgressCard';
 import { SwitchAccountButton } from './SwitchAccountButton';
@@ -35,7 +35,7 @@ export function InterruptedStep({ progress }: InterruptedStepProps): ReactElemen
   const navigation = useNavigation();
   const { sync } = useSession();
   const { failure } = useSelector(selectSyncState);
-  const { lastSyncAt } = useSelector(selectSyncCounts);
+  const hasRowsToPull = !progress?.checklists.isComplete;
   useAnnouncement(TITLE);
 
   return (
@@ -50,7 +50,7 @@ export function InterruptedStep({ progress }: InterruptedStepProps): ReactElemen
         ) : (
           <Button label="Try again" icon="sync" onPress={sync.syncNow} />
         )}
-        {lastSyncAt === null ? (
+        {hasRowsToPull ? (
           <SwitchAccountButton />
         ) : (
           <Button
