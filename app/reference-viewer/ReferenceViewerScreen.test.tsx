@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -41,6 +41,15 @@ test('a downloaded image is shown offline, with its question', async () => {
 
   expect(screen.getByRole('img', { name: 'Reference 1 of 1' })).toBeOnTheScreen();
   expect(screen.getByText('Doors seal')).toBeOnTheScreen();
+});
+
+test('a file that cannot be decoded is explained', async () => {
+  await renderViewer();
+  const [image] = screen.getByRole('img').queryAll(({ props }) => 'onError' in props);
+
+  await fireEvent(image, 'error', { nativeEvent: { error: 'invalid image data' } });
+
+  expect(screen.getByText('This image can’t be shown')).toBeOnTheScreen();
 });
 
 describe('paging', () => {
@@ -108,6 +117,15 @@ describe('zoom', () => {
     await pinchTo(2, { x: CENTER.x + 100, y: CENTER.y - 50 });
 
     await expectTransform({ scale: 2, x: -100, y: 50 });
+  });
+
+  test('a pinch that barely zooms returns to the fitted size', async () => {
+    await renderViewer();
+
+    await pinchTo(1.05, CENTER);
+
+    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+    await expectTransform({ scale: 1 });
   });
 
   test('a pan stops at the edge of the image', async () => {

@@ -31,6 +31,10 @@ import {
 
 /** The scale that a double tap or the zoom button selects. */
 const PRESET_SCALE = 2.5;
+/** A pinch that ends below this scale looks unzoomed, so it resets and enables paging again. */
+const MIN_ZOOMED_SCALE = 1.1;
+/** Android's system value. The library's default of 200 ms is short for a gloved hand. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 const TIMING = { duration: MOTION_DURATION_MS };
 
 interface ZoomGesture {
@@ -90,7 +94,11 @@ export function useZoomGesture(
       const focalPoint = { x: focalX, y: focalY };
       setTransform(scaleTransform(getTransform(), scale.get() * scaleChange, focalPoint, layout));
     },
-    onDeactivate: () => reportZoom(scale.get() > MIN_SCALE),
+    onDeactivate: ({ focalX, focalY }) => {
+      const isZoomedIn = scale.get() >= MIN_ZOOMED_SCALE;
+      if (!isZoomedIn) animateZoom(false, { x: focalX, y: focalY });
+      reportZoom(isZoomedIn);
+    },
   });
 
   const pan = usePanGesture({
@@ -103,6 +111,7 @@ export function useZoomGesture(
       setTransform(clampTransform(moved, layout));
     },
     onDeactivate: ({ velocityX, velocityY }) => {
+      if (scale.get() < MIN_ZOOMED_SCALE) return;
       const { x, y } = getMaxOffset(scale.get(), layout);
       offsetX.set(withDecay({ velocity: velocityX, clamp: [-x, x] }));
       offsetY.set(withDecay({ velocity: velocityY, clamp: [-y, y] }));
@@ -112,6 +121,7 @@ export function useZoomGesture(
   const doubleTap = useTapGesture({
     testID: 'image-double-tap',
     numberOfTaps: 2,
+    maxDelay: DOUBLE_TAP_TIMEOUT_MS,
     maxDistance: TOUCH_TARGETS.medium,
     onActivate: ({ x, y }) => {
       animateZoom(!isZoomed, { x, y });
