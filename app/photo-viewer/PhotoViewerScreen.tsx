@@ -11,7 +11,7 @@ import { useQuestion } from '@/hooks/useQuestion';
 import { listViewerPhotos } from '@/lib/photos/listViewerPhotos';
 import type { Photo } from '@/lib/photos/photoRows';
 
-import { PhotoDetails } from './PhotoDetails';
+import { PhotoFooter } from './PhotoFooter';
 import { RemotePhoto } from './RemotePhoto';
 
 interface Selection {
@@ -57,6 +57,7 @@ export function PhotoViewerScreen({
       <ImageViewer
         title="Photo"
         question={question}
+        error={photo?.rejectReason}
         images={photos}
         index={index}
         onIndexChange={selectIndex}
@@ -64,7 +65,7 @@ export function PhotoViewerScreen({
         renderMissingImage={(remotePhoto) => <RemotePhoto photo={remotePhoto} />}
         footer={
           photo && (
-            <PhotoDetails
+            <PhotoFooter
               photo={photo}
               onDelete={isEditable && photo.takenBy === user.id ? offerDeletion : undefined}
             />

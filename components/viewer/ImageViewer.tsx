@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { QuestionTitle } from '@/components/QuestionTitle';
+import { ErrorMessage } from '@/components/ui/ErrorMessage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -25,6 +26,8 @@ interface StoredImage {
 interface ImageViewerProps<Image> {
   title: string;
   question: Question | undefined;
+  /** A problem with the current image, shown below the question. */
+  error?: string | null;
   images: readonly Image[];
   index: number;
   onIndexChange: (index: number) => void;
@@ -38,6 +41,7 @@ interface ImageViewerProps<Image> {
 export function ImageViewer<Image extends StoredImage>({
   title,
   question,
+  error,
   images,
   index,
   onIndexChange,
@@ -104,6 +108,7 @@ export function ImageViewer<Image extends StoredImage>({
           {question && (
             <QuestionTitle number={question.number} text={question.text} numberOfLines={3} />
           )}
+          {typeof error === 'string' && <ErrorMessage message={error} />}
         </ScreenHeader>
       }
       footer={footer}
