@@ -57,7 +57,7 @@ export function ChecklistChoiceSheet({
           tag={firstChecklist.equipmentTag}
           title={projectCount > 1 ? `In ${projectCount} projects` : firstChecklist.equipmentName}
           titleVariant="secondary"
-          numberOfLines={2}
+          numberOfLines={3}
         />
       )}
     </OptionSheet>
