@@ -1,6 +1,7 @@
-import { memoize, sortBy, uniq } from 'es-toolkit';
+import { groupBy, memoize, sortBy, uniq } from 'es-toolkit';
 
 import {
+  type ChecklistKind,
   type ChecklistSummary,
   selectChecklistSummaries,
 } from '@/lib/checklists/checklistSummaries';
@@ -8,25 +9,21 @@ import type { Queryable } from '@/lib/database/Database';
 
 import { foldCase, getNaturalSortKey, removeSeparators } from './searchText';
 
-/** The forms in which one text is searched and sorted. */
-export interface IndexedText {
-  folded: string;
-  /** Folded, and without separators. */
-  compact: string;
-  sortKey: string;
-}
+/** Sorts before every other character, and never occurs in stored text. */
+export const FIELD_SEPARATOR = '\0';
 
 export interface ChecklistIndexEntry {
   checklist: ChecklistSummary;
-  tag: IndexedText;
-  name: IndexedText;
-  title: IndexedText;
+  /** The case-folded tag, name and title, joined by FIELD_SEPARATOR. */
+  folded: string;
+  /** Like `folded`, without the spaces and punctuation that removeSeparators removes. */
+  compact: string;
 }
 
 /** A project's checklists, prepared once so that a search keystroke only compares strings. */
 export interface ChecklistIndex {
   /** In natural order of equipment type, tag and title. */
-  entries: ChecklistIndexEntry[];
+  entriesByKind: Partial<Record<ChecklistKind, ChecklistIndexEntry[]>>;
   locations: string[];
 }
 
@@ -41,26 +38,33 @@ export async function loadChecklistIndex(
 
 export function buildChecklistIndex(checklists: ChecklistSummary[]): ChecklistIndex {
   // Most texts repeat across checklists.
-  const getIndexedText = memoize(indexText);
-  const entries = checklists.map((checklist) => {
-    const type = getIndexedText(checklist.equipmentType);
-    const tag = getIndexedText(checklist.equipmentTag);
-    const name = getIndexedText(checklist.equipmentName);
-    const title = getIndexedText(checklist.title);
-    const sortKey = [type.sortKey, tag.sortKey, title.sortKey].join('\0');
-    return { checklist, tag, name, title, sortKey };
+  const getFoldedText = memoize(foldCase);
+  const getCompactText = memoize(removeSeparators);
+  const getSortKey = memoize((text: string) => getNaturalSortKey(getFoldedText(text)));
+
+  const sortedChecklists = sortByKey(checklists, ({ equipmentType, equipmentTag, title }) =>
+    [equipmentType, equipmentTag, title].map(getSortKey).join(FIELD_SEPARATOR),
+  );
+  const entries = sortedChecklists.map((checklist) => {
+    const { equipmentTag, equipmentName, title } = checklist;
+    const foldedFields = [equipmentTag, equipmentName, title].map(getFoldedText);
+    return {
+      checklist,
+      folded: foldedFields.join(FIELD_SEPARATOR),
+      compact: foldedFields.map(getCompactText).join(FIELD_SEPARATOR),
+    };
   });
   const locations = uniq(checklists.map((checklist) => checklist.location)).filter(Boolean);
   return {
-    entries: sortBy(entries, ['sortKey']),
-    locations: sortBy(
-      locations.map((location) => ({ location, sortKey: getNaturalSortKey(location) })),
-      ['sortKey'],
-    ).map(({ location }) => location),
+    entriesByKind: groupBy(entries, (entry) => entry.checklist.kind),
+    locations: sortByKey(locations, getNaturalSortKey),
   };
 }
 
-function indexText(text: string): IndexedText {
-  const folded = foldCase(text);
-  return { folded, compact: removeSeparators(folded), sortKey: getNaturalSortKey(folded) };
+/** Computes each key once. es-toolkit's sortBy computes two for every comparison. */
+function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  return sortBy(
+    items.map((item) => ({ item, key: getKey(item) })),
+    ['key'],
+  ).map(({ item }) => item);
 }

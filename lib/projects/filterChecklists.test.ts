@@ -52,6 +52,7 @@ describe('search', () => {
     ['e\u0301changeur', ['HX-1']],
     [' align ', ['P-1']],
     ['vav 3 12', ['VAV-3-12']],
+    ['unit checks', []],
     ['%', []],
     ['//', []],
   ])('for %j finds %j', (query, expected) => {

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 
 import type { ChecklistKind, ChecklistSummary } from '@/lib/checklists/checklistSummaries';
 
-import type { ChecklistIndex, ChecklistIndexEntry } from './checklistIndex';
+import { type ChecklistIndex, type ChecklistIndexEntry, FIELD_SEPARATOR } from './checklistIndex';
 import { foldCase, removeSeparators } from './searchText';
 
 export type StatusFilter = 'all' | 'open' | 'has_no' | 'submitted';
@@ -41,7 +41,7 @@ export function filterChecklists(
   index: ChecklistIndex,
   { kind, query, status, location }: ListCriteria,
 ): FilteredChecklists {
-  const entries = index.entries.filter(({ checklist }) => checklist.kind === kind);
+  const entries = index.entriesByKind[kind] ?? [];
   const matchesStatus = STATUS_PREDICATES[status];
 
   const groups = new Map<string, ChecklistGroup>();
@@ -93,10 +93,10 @@ function findMatches(
   form: 'folded' | 'compact',
   query: string,
 ): ChecklistIndexEntry[] {
-  const matches = entries.filter(
-    ({ tag, name, title }) =>
-      tag[form].includes(query) || name[form].includes(query) || title[form].includes(query),
+  const exactTagPrefix = query + FIELD_SEPARATOR;
+  const matches = entries.filter((entry) => entry[form].includes(query));
+  const [exactMatches, otherMatches] = partition(matches, (entry) =>
+    entry[form].startsWith(exactTagPrefix),
   );
-  const [exactMatches, otherMatches] = partition(matches, ({ tag }) => tag[form] === query);
   return exactMatches.concat(otherMatches);
 }
