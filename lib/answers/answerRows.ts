@@ -1,5 +1,8 @@
+import { groupBy, partition } from 'es-toolkit';
+
 import type { AnswerUpsertItem } from '@/lib/api/types';
-import { type Queryable, queryOne } from '@/lib/database/Database';
+import type { Queryable } from '@/lib/database/Database';
+import { upsertRows, type UpsertTarget } from '@/lib/database/upsertRows';
 import { selectOutboxItems } from '@/lib/outbox/outboxItems';
 
 import { type Answer, type AnswerContent, type AnswerState, computeAnswer } from './computeAnswer';
@@ -13,8 +16,36 @@ export type AnswersByQuestionId = Partial<Record<string, Answer>>;
 
 type ContentRow = Omit<AnswerContent, 'replacedRevision'> & { replacedRevision: string | null };
 
-const CONTENT_COLUMNS = `value, answeredBy, capturedAt, valueRevisionId, replacedRevision,
-  note, noteAuthorId, noteCapturedAt, noteRevisionId`;
+type AnswerRow = Answer & AnswerKey & { id: string | null; updatedLocalAt: string | null };
+
+const CONTENT_COLUMNS: (keyof AnswerContent)[] = [
+  'value',
+  'answeredBy',
+  'capturedAt',
+  'valueRevisionId',
+  'replacedRevision',
+  'note',
+  'noteAuthorId',
+  'noteCapturedAt',
+  'noteRevisionId',
+];
+
+const ANSWER_ROWS: UpsertTarget<AnswerRow> = {
+  table: 'answers',
+  keyColumns: ['checklistId', 'questionId'],
+  valueColumns: [
+    'id',
+    'updatedLocalAt',
+    'syncState',
+    'rejectReason',
+    'serverContent',
+    ...CONTENT_COLUMNS,
+  ],
+};
+
+// The parameter is the result of serializeKeys.
+const HAS_KEY_SQL =
+  '(checklistId, questionId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
 export async function getAnswers(
   database: Queryable,
@@ -24,7 +55,7 @@ export async function getAnswers(
     ContentRow &
       Pick<Answer, 'questionId' | 'syncState' | 'rejectReason'> & { serverContent: string | null }
   >(
-    `SELECT questionId, syncState, rejectReason, serverContent, ${CONTENT_COLUMNS}
+    `SELECT questionId, syncState, rejectReason, serverContent, ${CONTENT_COLUMNS.join()}
      FROM answers WHERE checklistId = ?`,
     [checklistId],
   );
@@ -40,71 +71,68 @@ export async function getAnswers(
   );
 }
 
-export async function loadAnswerState(
+/** Returns one state per key, in order, with two statements for any number of keys. */
+export async function loadAnswerStates(
   transaction: Queryable,
-  { checklistId, questionId }: AnswerKey,
-): Promise<AnswerState> {
-  const { id, status, serverContent, ...row } = await queryOne<
-    ContentRow & { id: string | null; status: string; serverContent: string | null }
+  keys: AnswerKey[],
+): Promise<AnswerState[]> {
+  if (keys.length === 0) return [];
+  const parameters = [serializeKeys(keys)];
+  const rows = await transaction.query<
+    ContentRow & AnswerKey & { id: string | null; status: string; serverContent: string | null }
   >(
-    transaction,
-    `SELECT answers.id, status, serverContent, ${CONTENT_COLUMNS}
-     FROM checklists LEFT JOIN answers ON checklistId = checklists.id AND questionId = ?
-     WHERE checklists.id = ?`,
-    [questionId, checklistId],
+    `SELECT checklistId, questionId, answers.id, status, serverContent, ${CONTENT_COLUMNS.join()}
+     FROM (SELECT key, value ->> 0 AS checklistId, value ->> 1 AS questionId FROM json_each(?))
+     JOIN checklists ON checklists.id = checklistId
+     LEFT JOIN answers USING (checklistId, questionId)
+     ORDER BY key`,
+    parameters,
   );
   const items = await selectOutboxItems<AnswerUpsertItem>(
     transaction,
-    "checklistId = ? AND questionId = ? AND kind = 'answer_upsert'",
-    [checklistId, questionId],
+    `${HAS_KEY_SQL} AND kind = 'answer_upsert'`,
+    parameters,
   );
-  const rowContent: AnswerContent = {
-    ...row,
-    replacedRevision: parseJsonColumn(row.replacedRevision),
-  };
-  return {
+  const itemsByKey = groupBy(items, (item) => formatKey(item.payload));
+
+  return rows.map(({ checklistId, questionId, id, status, serverContent, ...row }) => ({
     id,
     checklistId,
     questionId,
-    serverContent: parseJsonColumn(serverContent) ?? rowContent,
-    items,
+    serverContent: parseJsonColumn(serverContent) ?? {
+      ...row,
+      replacedRevision: parseJsonColumn(row.replacedRevision),
+    },
+    items: itemsByKey[formatKey({ checklistId, questionId })] ?? [],
     isRecorded: status === 'submitted_recorded',
-  };
+  }));
 }
 
-/** Writes the answer that `state` implies. */
-export async function storeAnswer(transaction: Queryable, state: AnswerState): Promise<Answer> {
-  const answer = computeAnswer(state);
-  const key = [state.checklistId, state.questionId];
-  if (answer.valueRevisionId === null && answer.noteRevisionId === null) {
-    await transaction.query('DELETE FROM answers WHERE checklistId = ? AND questionId = ?', key);
-    return answer;
-  }
+export async function loadAnswerState(
+  transaction: Queryable,
+  key: AnswerKey,
+): Promise<AnswerState> {
+  const [state] = await loadAnswerStates(transaction, [key]);
+  if (!state) throw new Error(`checklist ${key.checklistId} does not exist`);
+  return state;
+}
 
-  const lastItem = state.items.at(-1);
-  await transaction.query(
-    `REPLACE INTO answers (checklistId, questionId, id, updatedLocalAt, syncState, rejectReason,
-       serverContent, ${CONTENT_COLUMNS})
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      ...key,
-      lastItem?.entityId ?? state.id,
-      lastItem?.createdAt ?? null,
-      answer.syncState,
-      answer.rejectReason,
-      answer.serverContent && JSON.stringify(answer.serverContent),
-      answer.value,
-      answer.answeredBy,
-      answer.capturedAt,
-      answer.valueRevisionId,
-      answer.replacedRevision && JSON.stringify(answer.replacedRevision),
-      answer.note,
-      answer.noteAuthorId,
-      answer.noteCapturedAt,
-      answer.noteRevisionId,
-    ],
+/** Writes the answers that `states` imply. */
+export async function storeAnswers(transaction: Queryable, states: AnswerState[]): Promise<void> {
+  const rows = states.map((state) => ({
+    ...computeAnswer(state),
+    checklistId: state.checklistId,
+    id: state.items.at(-1)?.entityId ?? state.id,
+    updatedLocalAt: state.items.at(-1)?.createdAt ?? null,
+  }));
+  const [emptyRows, answeredRows] = partition(
+    rows,
+    (row) => row.valueRevisionId === null && row.noteRevisionId === null,
   );
-  return answer;
+  await upsertRows(transaction, ANSWER_ROWS, answeredRows);
+  if (emptyRows.length > 0) {
+    await transaction.query(`DELETE FROM answers WHERE ${HAS_KEY_SQL}`, [serializeKeys(emptyRows)]);
+  }
 }
 
 /** Recomputes the answers that have, or just had, outbox items. */
@@ -120,7 +148,15 @@ export async function refreshEditedAnswers(
      WHERE checklistId IN (SELECT value FROM json_each(?1)) AND syncState != 'synced'`,
     [JSON.stringify(checklistIds)],
   );
-  for (const key of keys) await storeAnswer(transaction, await loadAnswerState(transaction, key));
+  await storeAnswers(transaction, await loadAnswerStates(transaction, keys));
+}
+
+function serializeKeys(keys: AnswerKey[]): string {
+  return JSON.stringify(keys.map((key) => [key.checklistId, key.questionId]));
+}
+
+function formatKey({ checklistId, questionId }: AnswerKey): string {
+  return `${checklistId}/${questionId}`;
 }
 
 function parseJsonColumn<Value>(text: string | null): Value | null {

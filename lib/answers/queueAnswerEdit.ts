@@ -5,14 +5,7 @@ import type { Queryable } from '@/lib/database/Database';
 import { deleteOutboxItems, insertOutboxItem } from '@/lib/outbox/outboxItems';
 import type { UserContext } from '@/lib/session/UserContext';
 
-import { storeAnswer } from './answerRows';
-import {
-  type Answer,
-  type AnswerField,
-  type AnswerItem,
-  type AnswerState,
-  getRevision,
-} from './computeAnswer';
+import { type AnswerField, type AnswerItem, type AnswerState, getRevision } from './computeAnswer';
 
 interface EditPlan {
   /** The field's rejected and unsent items, which the new edit replaces. */
@@ -21,14 +14,14 @@ interface EditPlan {
   baseRevisionId: string | null;
 }
 
-/** Writes one edit's outbox item and the resulting answer. */
+/** Writes one edit's outbox item. The caller updates the answer's row in the same transaction. */
 export async function queueAnswerEdit(
   transaction: Queryable,
   { user, device }: UserContext,
   state: AnswerState,
   field: AnswerField,
   content: string | null,
-): Promise<Answer> {
+): Promise<AnswerState> {
   const { checklistId, questionId } = state;
   const { replacedItems, baseRevisionId } = planEdit(state, field);
   await deleteOutboxItems(transaction, replacedItems);
@@ -54,7 +47,7 @@ export async function queueAnswerEdit(
     };
     items.push(await insertOutboxItem(transaction, request, capturedAt));
   }
-  return storeAnswer(transaction, { ...state, items });
+  return { ...state, items };
 }
 
 function planEdit(state: AnswerState, field: AnswerField): EditPlan {

@@ -9,8 +9,8 @@ import { type Queryable, queryOne } from '@/lib/database/Database';
 import type { UserContext } from '@/lib/session/UserContext';
 
 import { type Choice, normalizeText, validateContent } from './answerContent';
-import { type AnswerKey, loadAnswerState } from './answerRows';
-import { type Answer, type AnswerField, computeAnswer } from './computeAnswer';
+import { type AnswerKey, loadAnswerState, loadAnswerStates, storeAnswers } from './answerRows';
+import { type Answer, type AnswerField, type AnswerState, computeAnswer } from './computeAnswer';
 import { queueAnswerEdit } from './queueAnswerEdit';
 
 export interface AnswerEdit extends AnswerKey {
@@ -55,13 +55,13 @@ export async function replaceChoices(
 ): Promise<string[]> {
   const answers = await commitAnswers(context, checklistId, async (transaction) => {
     await assertEditable(transaction, checklistId);
-    const changedAnswers: Answer[] = [];
-    for (const questionId of questionIds) {
-      const state = await loadAnswerState(transaction, { checklistId, questionId });
+    const keys = questionIds.map((questionId) => ({ checklistId, questionId }));
+    const editedStates: AnswerState[] = [];
+    for (const state of await loadAnswerStates(transaction, keys)) {
       if (computeAnswer(state).value !== expectedValue) continue;
-      changedAnswers.push(await queueAnswerEdit(transaction, context, state, 'value', newValue));
+      editedStates.push(await queueAnswerEdit(transaction, context, state, 'value', newValue));
     }
-    return changedAnswers;
+    return editedStates;
   });
   return answers.map((answer) => answer.questionId);
 }
@@ -69,12 +69,16 @@ export async function replaceChoices(
 async function commitAnswers(
   { database, events }: UserContext,
   checklistId: string,
-  writeAnswers: (transaction: Queryable) => Promise<Answer[]>,
+  queueEdits: (transaction: Queryable) => Promise<AnswerState[]>,
 ): Promise<Answer[]> {
-  const { answers, progress } = await database.runTransaction(async (transaction) => ({
-    answers: await writeAnswers(transaction),
-    progress: await refreshChecklistProgress(transaction, checklistId),
-  }));
+  const { answers, progress } = await database.runTransaction(async (transaction) => {
+    const states = await queueEdits(transaction);
+    await storeAnswers(transaction, states);
+    return {
+      answers: states.map(computeAnswer),
+      progress: await refreshChecklistProgress(transaction, checklistId),
+    };
+  });
   if (answers.length > 0) {
     events.emit('answersSaved', { checklistId, answers, progress });
     events.emit('outboxChanged');
@@ -86,7 +90,7 @@ async function writeEdit(
   transaction: Queryable,
   context: UserContext,
   edit: AnswerEdit,
-): Promise<Answer[]> {
+): Promise<AnswerState[]> {
   const content = normalizeText(edit.content);
   const question = await queryOne<Pick<QuestionRecord, 'type'>>(
     transaction,

@@ -3,10 +3,12 @@ import { range } from 'es-toolkit';
 import { listFiles } from '@/tests/support/device/nodeFileStore';
 import { buildJpegBytes } from '@/tests/support/fakeServer/records';
 import {
+  answerRequiredQuestions,
   attachPhoto,
   CHECKLIST_ID,
   getPhoto,
   listOutboxItems,
+  saveValue,
   syncUntilIdle,
 } from '@/tests/support/session/sessionActions';
 import { createSyncedSession } from '@/tests/support/session/testSession';
@@ -26,6 +28,19 @@ test('a kept photo moves from the cache to the document directory', async () => 
 
   expect(listPhotoFiles(session)).toHaveLength(1);
   expect(listFiles(device.cacheDirectory)).toEqual([]);
+});
+
+test('adding a photo takes as many statements with many pending answers as with one', async () => {
+  const { device, session } = await createSyncedSession();
+  await answerRequiredQuestions(session, 'checklist-1');
+  await saveValue(session, 'doors', 'yes', 'checklist-2');
+  const countStatements = async (checklistId) => {
+    device.beforeStatement = jest.fn();
+    await attachPhoto(session, 'doors', checklistId);
+    return device.beforeStatement.mock.calls.length;
+  };
+
+  expect(await countStatements('checklist-1')).toBe(await countStatements('checklist-2'));
 });
 
 test('a failed save leaves only the capture', async () => {

@@ -1,6 +1,6 @@
 import { zip } from 'es-toolkit';
 
-import { loadAnswerState, storeAnswer } from '@/lib/answers/answerRows';
+import { loadAnswerState, storeAnswers } from '@/lib/answers/answerRows';
 import { type AnswerItem, applyItem } from '@/lib/answers/computeAnswer';
 import type { OutboxResult } from '@/lib/api/types';
 import type { Queryable } from '@/lib/database/Database';
@@ -35,7 +35,8 @@ export async function applyPushResults(
 /** A former member's replay gets no record, so the item is the server's last known content. */
 async function storeAcceptedAnswer(transaction: Queryable, item: AnswerItem): Promise<void> {
   const state = await loadAnswerState(transaction, item.payload);
-  await storeAnswer(transaction, { ...state, serverContent: applyItem(state.serverContent, item) });
+  const serverContent = applyItem(state.serverContent, item);
+  await storeAnswers(transaction, [{ ...state, serverContent }]);
 }
 
 /** The server removes uploads whose metadata stays away too long. False for a deleted photo. */
