@@ -8,16 +8,19 @@ export interface Progress {
   noCount: number;
 }
 
-// Blank text is stored as NULL, so count(value) counts the answered questions.
+const IS_CHECKLIST_QUESTION_SQL = `questions.templateId = checklists.templateId
+  AND questions.templateVersion = checklists.templateVersion`;
+
+// Blank text is stored as NULL, so count(value) counts the answered questions. CROSS JOIN makes
+// answers the outer loop, so an unanswered question costs no lookup.
 const UPDATE_PROGRESS_SQL = `
-  UPDATE checklists SET (requiredCount, answeredCount, noCount) = (
-    SELECT count(*) FILTER (WHERE required),
-      count(value) FILTER (WHERE required),
-      count(*) FILTER (WHERE value = 'no' AND type = 'yes_no_na')
-    FROM questions
-    LEFT JOIN answers ON checklistId = checklists.id AND questionId = questions.id
-    WHERE questions.templateId = checklists.templateId
-      AND questions.templateVersion = checklists.templateVersion)`;
+  UPDATE checklists SET
+    requiredCount = (SELECT count(*) FROM questions WHERE ${IS_CHECKLIST_QUESTION_SQL} AND required),
+    (answeredCount, noCount) = (
+      SELECT count(value) FILTER (WHERE required),
+        count(*) FILTER (WHERE value = 'no' AND type = 'yes_no_na')
+      FROM answers CROSS JOIN questions ON questions.id = questionId
+      WHERE checklistId = checklists.id AND ${IS_CHECKLIST_QUESTION_SQL})`;
 
 /** Returns a number from 0 to 1. A checklist without required questions is complete. */
 export function getProgressFraction({
