@@ -11,11 +11,13 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
-// With these settings a committed transaction survives a power loss.
-export const DURABILITY_PRAGMAS = `
+// With these settings a committed transaction survives a power loss. temp_store repeats
+// expo-sqlite's default, so that every driver keeps statement journals in memory.
+export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  PRAGMA fullfsync = ON;`;
+  PRAGMA fullfsync = ON;
+  PRAGMA temp_store = MEMORY;`;
 
 /**
  * Opens and migrates a database. All calls share one connection behind a first-in, first-out
@@ -28,7 +30,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const connection = await driver.openDatabase(fileName);
   try {
-    await connection.execute(DURABILITY_PRAGMAS);
+    await connection.execute(CONNECTION_PRAGMAS);
     await applyMigrations(connection, migrations);
   } catch (error) {
     await connection.close();
