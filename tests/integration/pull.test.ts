@@ -51,8 +51,8 @@ test('a first sync that is killed after three of five pages pulls only the other
   await syncUntilIdle(relaunchedSession);
 
   expect(listRequests(proxy, '/sync')).toHaveLength(2);
-  const { entries } = await loadChecklistIndex(relaunchedSession.database, project.id);
-  expect(entries).toHaveLength(4500);
+  const { entriesByKind } = await loadChecklistIndex(relaunchedSession.database, project.id);
+  expect(entriesByKind.checklist).toHaveLength(4500);
 });
 
 test('a pull during a slow write and a later write does not skip either', async ({

@@ -85,9 +85,9 @@ test('the project is listed', async () => {
 });
 
 test('each checklist keeps its status and progress', async () => {
-  const { entries } = await loadChecklistIndex(session.database, 'project-1');
+  const { entriesByKind } = await loadChecklistIndex(session.database, 'project-1');
 
-  expect(entries.map((entry) => entry.checklist)).toMatchObject([
+  expect(entriesByKind.checklist.map((entry) => entry.checklist)).toMatchObject([
     { equipmentTag: 'AHU-1', status: 'open', answeredCount: 4, noCount: 0 },
     { equipmentTag: 'AHU-2', status: 'submitted_pending', answeredCount: 4, noCount: 1 },
     { equipmentTag: 'AHU-3', status: 'submitted_recorded', answeredCount: 4, noCount: 0 },
