@@ -1,0 +1,39 @@
+import type { Account } from '@/lib/api/types';
+import {
+  addMember,
+  deleteChecklist,
+  putChecklists,
+  removeMember,
+  reopenChecklist,
+} from '@/tests/support/stack/projects';
+
+import type { World } from '../world/World';
+
+export async function removeAccess({ stack, project, memberIds }: World, user: Account) {
+  if (memberIds.delete(user.id)) await removeMember(stack, project.id, user);
+}
+
+export async function restoreAccess({ stack, project, memberIds, events }: World, user: Account) {
+  if (memberIds.has(user.id)) return;
+  await addMember(stack, project.id, user);
+  memberIds.add(user.id);
+  events.increment('access_restored');
+}
+
+export async function removeChecklist({ stack, deletedChecklistIds }: World, checklistId: string) {
+  await deleteChecklist(stack, checklistId);
+  deletedChecklistIds.add(checklistId);
+}
+
+export async function restoreChecklists({ stack, project, deletedChecklistIds }: World) {
+  if (deletedChecklistIds.size > 0) await putChecklists(stack, project);
+  deletedChecklistIds.clear();
+}
+
+export async function reopenAfterSubmit(world: World, checklistId: string) {
+  const hasSubmit = world.log.edits.some(
+    ({ change }) => change.kind === 'submit' && change.checklistId === checklistId,
+  );
+  if (!hasSubmit || world.deletedChecklistIds.has(checklistId)) return;
+  await reopenChecklist(world.stack, checklistId);
+}
