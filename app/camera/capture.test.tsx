@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
+import { pressTwice } from '@/tests/support/app/checklistActions';
 import {
   DOORS_QUESTION,
   failStatements,
@@ -11,15 +12,6 @@ import {
   waitForRoute,
 } from '@/tests/support/app/media';
 import { buildJpegBytes } from '@/tests/support/fakeServer/records';
-
-/** Delivers both presses before React renders the result of the first. */
-async function pressTwice(name) {
-  const { props } = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => {
-    props.onClick();
-    props.onClick();
-  });
-}
 
 describe('capture', () => {
   test('a capture is shown for review and not yet stored', async () => {
@@ -35,7 +27,7 @@ describe('capture', () => {
     const app = await renderCamera();
     const capturePhoto = jest.spyOn(app.camera, 'capturePhoto');
 
-    await pressTwice('Take photo');
+    await pressTwice(await screen.findByRole('button', { name: 'Take photo', disabled: false }));
 
     expect(capturePhoto).toHaveBeenCalledTimes(1);
   });
@@ -90,7 +82,7 @@ describe('Keep', () => {
     const app = await renderCamera();
     await takePhoto();
 
-    await pressTwice('Keep');
+    await pressTwice(await screen.findByRole('button', { name: 'Keep', disabled: false }));
     await waitForRoute(app, 'Projects');
 
     expect(await listStoredPhotos(app)).toHaveLength(1);
