@@ -1,8 +1,9 @@
+from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import DateTime, MetaData, Text, insert
 from sqlalchemy.orm import DeclarativeBase
 
 
@@ -25,3 +26,10 @@ db = SQLAlchemy(metadata=Model.metadata)
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def insert_rows(model: type[Model], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Insert rows in order, without the cost of an ORM object for each."""
+    if rows:
+        # Without render_nulls, each change in which columns are None starts a new statement.
+        db.session.execute(insert(model).execution_options(render_nulls=True), rows)

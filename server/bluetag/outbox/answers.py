@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from bluetag.checklists.models import Answer, AnswerRevision
+from bluetag.checklists.models import Answer
 from bluetag.checklists.schemas import AnswerField, ReplacedRevision
 from bluetag.database import db
 from bluetag.errors import ApiError
@@ -95,13 +95,13 @@ def upsert_answer(context: ChecklistContext, item: AnswerUpsertItem) -> None:
             update_replaced_revision(answer, current, payload)
         set_current_revision(answer, payload.field, edit)
         answer.change_number = allocate_change_number(context.project)
-    db.session.add(
-        AnswerRevision(
+    context.new_revisions.append(
+        {
             **vars(edit),
-            checklist_id=payload.checklist_id,
-            question_id=payload.question_id,
-            field=payload.field,
-            base_revision_id=payload.base_revision_id,
-            applied=is_applied,
-        )
+            "checklist_id": payload.checklist_id,
+            "question_id": payload.question_id,
+            "field": payload.field,
+            "base_revision_id": payload.base_revision_id,
+            "applied": is_applied,
+        }
     )

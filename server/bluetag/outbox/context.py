@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy import select
 
@@ -36,6 +37,8 @@ class ChecklistContext:
     answers_by_question_id: dict[str, Answer] = field(default_factory=dict)
     photos: dict[str, Photo] = field(default_factory=dict)
     user_uploads: dict[str, PhotoUpload] = field(default_factory=dict)
+    # Rows for answer_revisions, which the batch inserts after its last item.
+    new_revisions: list[dict[str, Any]] = field(default_factory=list)
 
     def get_question(self, question_id: str) -> QuestionRecord:
         if question_id not in self.questions:

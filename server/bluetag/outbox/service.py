@@ -11,9 +11,10 @@ from pydantic import ValidationError
 from sqlalchemy import select
 
 from bluetag.auth.models import User
+from bluetag.checklists.models import AnswerRevision
 from bluetag.checklists.rejections import build_access_error, require_not_deleted
 from bluetag.checklists.schemas import AnswerRecord, ChecklistRecord
-from bluetag.database import db
+from bluetag.database import db, insert_rows
 from bluetag.errors import STATUS_BY_CODE, ApiError
 from bluetag.media.schemas import PhotoRecord
 from bluetag.outbox.answers import upsert_answer
@@ -43,6 +44,13 @@ class InvalidItem:
     reason: str
 
 
+@dataclass(frozen=True)
+class Outcome:
+    item_id: str
+    rejection_code: str | None = None
+    rejection_reason: str | None = None
+
+
 def parse_item(envelope: ItemEnvelope) -> ValidItem | InvalidItem:
     try:
         return OutboxItem.model_validate({"id": envelope.id, **(envelope.model_extra or {})}).root
@@ -50,13 +58,15 @@ def parse_item(envelope: ItemEnvelope) -> ValidItem | InvalidItem:
         return InvalidItem(envelope.id, format_validation_error(error))
 
 
-def load_outcomes(user_id: str, item_ids: Sequence[str]) -> dict[str, OutboxOutcome]:
+def load_outcomes(user_id: str, item_ids: Sequence[str]) -> dict[str, Outcome]:
     # The lock on the user makes a concurrent duplicate wait for the first request's outcomes.
     db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
-    outcomes = db.session.scalars(
+    rows = db.session.scalars(
         select(OutboxOutcome).filter_by(user_id=user_id).where(OutboxOutcome.item_id.in_(item_ids))
     )
-    return {outcome.item_id: outcome for outcome in outcomes}
+    return {
+        row.item_id: Outcome(row.item_id, row.rejection_code, row.rejection_reason) for row in rows
+    }
 
 
 def apply_item(item: ValidItem | InvalidItem, context: ChecklistContext | None) -> None:
@@ -76,6 +86,14 @@ def apply_item(item: ValidItem | InvalidItem, context: ChecklistContext | None) 
             submit_checklist(context, item)
 
 
+def process_new_item(item: ValidItem | InvalidItem, context: ChecklistContext | None) -> Outcome:
+    try:
+        apply_item(item, context)
+    except ApiError as error:
+        return Outcome(item.id, error.code, error.reason)
+    return Outcome(item.id)
+
+
 def get_record(item: ValidItem | InvalidItem, context: ChecklistContext) -> ItemRecord | None:
     match item:
         case AnswerUpsertItem():
@@ -89,7 +107,7 @@ def get_record(item: ValidItem | InvalidItem, context: ChecklistContext) -> Item
     return None
 
 
-def build_result(outcome: OutboxOutcome, record: ItemRecord | None) -> ItemResult:
+def build_result(outcome: Outcome, record: ItemRecord | None) -> ItemResult:
     if outcome.rejection_code is None:
         return OutboxBatchAcceptance(status=200, item_id=outcome.item_id, record=record)
     return OutboxBatchRejection(
@@ -105,19 +123,20 @@ def process_items(user_id: str, envelopes: Sequence[ItemEnvelope]) -> list[ItemR
     items = [parse_item(envelope) for envelope in envelopes]
     outcomes = load_outcomes(user_id, [item.id for item in items])
     contexts = load_contexts(user_id, [item for item in items if not isinstance(item, InvalidItem)])
+    new_outcomes = []
     results = []
     for item in items:
         context = None if isinstance(item, InvalidItem) else contexts.get(item.payload.checklist_id)
         outcome = outcomes.get(item.id)
         if outcome is None:
-            outcome = OutboxOutcome(user_id=user_id, item_id=item.id)
-            try:
-                apply_item(item, context)
-            except ApiError as error:
-                outcome.rejection_code, outcome.rejection_reason = error.code, error.reason
+            outcome = process_new_item(item, context)
             # After photo_not_uploaded, the device uploads again and resends the same item id.
             if outcome.rejection_code != "photo_not_uploaded":
-                db.session.add(outcome)
+                new_outcomes.append(outcome)
                 outcomes[item.id] = outcome
         results.append(build_result(outcome, get_record(item, context) if context else None))
+    insert_rows(OutboxOutcome, [{"user_id": user_id, **vars(outcome)} for outcome in new_outcomes])
+    insert_rows(
+        AnswerRevision, [row for context in contexts.values() for row in context.new_revisions]
+    )
     return results
