@@ -3,7 +3,7 @@ import { formatBytes, formatShortTime } from './formatting';
 const CURRENT_TIME = new Date('2027-01-09T14:00:00');
 
 test.each([
-  ['2027-01-09T09:41:00', '9:41 AM'],
+  ['2027-01-09T09:41:00', '9:41\u00A0AM'],
   ['2027-01-08T23:59:00', 'yesterday'],
   ['2027-01-05T09:41:00', 'Jan 5'],
   ['2026-12-30T09:41:00', 'Dec 30, 2026'],

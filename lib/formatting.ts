@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-const CLOCK_FORMAT = 'h:mm A';
+/** The no-break space keeps AM or PM on the line of its time. */
+const CLOCK_FORMAT = 'h:mm\u00A0A';
 
 /** Returns "9:41 AM" for today, and otherwise "yesterday", "Jan 5" or "Jan 5, 2026". */
 export function formatShortTime(time: string, currentTime = new Date()): string {
