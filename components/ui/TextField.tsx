@@ -54,7 +54,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = TYPOGRAPHY[textVariant];
+  const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[textVariant];
   const hasError = error !== undefined;
 
   return (
@@ -90,7 +90,7 @@ export function TextField({
             styles[size],
             { fontFamily, fontSize, color: colors.text },
             icon && styles.inputAfterIcon,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [styles.multiline, { lineHeight }],
             style,
           ]}
           {...inputProps}
