@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { SPACING } from '@/constants/theme';
 import type { Checklist } from '@/lib/checklists/getChecklist';
 import { getProgressFraction } from '@/lib/checklists/progress';
@@ -22,8 +23,10 @@ interface ChecklistHeaderProps {
 
 export function ChecklistHeader({ checklist, onBack }: ChecklistHeaderProps): ReactElement {
   const { equipmentTag, equipmentName, location, title, answeredCount, requiredCount } = checklist;
+  const isSmallScreen = useIsSmallScreen();
   const progress = getProgressFraction(checklist);
   const isTagLong = equipmentTag.length > MAX_INLINE_TAG_LENGTH;
+  const canTagWrap = !isSmallScreen && equipmentTag.length <= MAX_WRAPPED_TAG_LENGTH;
   const details = [equipmentName, location].filter(Boolean);
 
   return (
@@ -32,10 +35,7 @@ export function ChecklistHeader({ checklist, onBack }: ChecklistHeaderProps): Re
       trailing={<SyncStatusChip size="compact" />}
       title={
         <>
-          <Tag
-            tag={equipmentTag}
-            numberOfLines={equipmentTag.length > MAX_WRAPPED_TAG_LENGTH ? 1 : 2}
-          />
+          <Tag tag={equipmentTag} numberOfLines={canTagWrap ? 2 : 1} />
           {!isTagLong && (
             <View style={styles.fill}>
               {details.map((detail, index) => (
@@ -54,7 +54,7 @@ export function ChecklistHeader({ checklist, onBack }: ChecklistHeaderProps): Re
             {details.join(' · ')}
           </Text>
         )}
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant={isSmallScreen ? 'subheading' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
         <View style={styles.progress}>

@@ -11,6 +11,7 @@ import { IconText } from '@/components/ui/IconText';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/components/ui/useAppTheme';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { BORDER_WIDTHS, SPACING } from '@/constants/theme';
 import { isChoice } from '@/lib/answers/answerContent';
 import { getRevision } from '@/lib/answers/computeAnswer';
@@ -35,6 +36,7 @@ export const ReadOnlyQuestion = memo(function ReadOnlyQuestion({
   isLast,
 }: ReadOnlyQuestionProps): ReactElement {
   const { colors } = useAppTheme();
+  const isSmallScreen = useIsSmallScreen();
   const value = answer?.value ?? null;
   const valueRevision = answer?.value ? getRevision(answer, 'value') : null;
   const noteRevision = answer?.note ? getRevision(answer, 'note') : null;
@@ -46,7 +48,11 @@ export const ReadOnlyQuestion = memo(function ReadOnlyQuestion({
         style={[styles.container, isHighlighted && { backgroundColor: colors.primaryContainer }]}
       >
         <View style={styles.titleRow}>
-          <QuestionTitle number={question.number} text={question.text} style={styles.title} />
+          <QuestionTitle
+            number={question.number}
+            text={question.text}
+            style={isSmallScreen ? styles.fullWidthTitle : styles.title}
+          />
           {question.type === 'yes_no_na' && isChoice(value) && (
             <Badge label={CHOICE_LABELS[value]} size="large" {...CHOICE_APPEARANCES[value]} />
           )}
@@ -81,8 +87,10 @@ export const ReadOnlyQuestion = memo(function ReadOnlyQuestion({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, padding: SPACING.lg - BORDER_WIDTHS.outline },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
+  // Moves the answer below the question, which would otherwise hold one or two words per line.
+  fullWidthTitle: { width: '100%' },
   footerRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
