@@ -12,7 +12,7 @@ const URL_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 
 /**
  * Returns the checklists of the equipment whose tag or id a scanned code holds. It searches
- * `projectId`, or every project if that is undefined.
+ * `projectId`, or every listed project if that is undefined.
  */
 export async function findScannedChecklists(
   database: Queryable,
@@ -20,7 +20,8 @@ export async function findScannedChecklists(
   projectId?: string,
 ): Promise<ChecklistSummary[]> {
   const equipment = await database.query<{ id: string; tag: string }>(
-    'SELECT id, tag FROM equipment WHERE projectId = coalesce(?, projectId)',
+    `SELECT id, tag FROM equipment
+     WHERE projectId IN (SELECT id FROM projects WHERE id = coalesce(?, id))`,
     [projectId ?? null],
   );
   for (const identifier of getIdentifiers(scannedText.trim())) {

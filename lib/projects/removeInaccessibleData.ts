@@ -28,8 +28,7 @@ export async function removePartlyPulledProjects(
 ): Promise<void> {
   const rows = await transaction.query<{ value: string }>(
     `${SHARED_PROJECT_IDS_SQL}
-     WHERE value NOT IN (SELECT value FROM json_each(?))
-       AND value NOT IN (SELECT id FROM projects) AND value NOT IN (${EDITED_PROJECT_IDS_SQL})`,
+     WHERE value NOT IN (SELECT value FROM json_each(?)) AND value NOT IN (SELECT id FROM projects)`,
     [JSON.stringify(sharedProjectIds)],
   );
   for (const { value: projectId } of rows) await deleteProjectContent(transaction, projectId);
