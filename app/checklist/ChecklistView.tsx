@@ -54,7 +54,7 @@ export function ChecklistView({
         )
       }
     >
-      {/* A new lock changes every item's layout, and the list restarts at its banner. */}
+      {/* A lock removes items, and FlashList can crash if its data shrinks while mounted. */}
       <QuestionList
         key={checklist.lock === null ? 'editable' : 'read-only'}
         content={content}
