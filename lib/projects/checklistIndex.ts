@@ -12,12 +12,17 @@ import { foldCase, getNaturalSortKey, removeSeparators } from './searchText';
 /** Sorts before every other character, and never occurs in stored text. */
 export const FIELD_SEPARATOR = '\0';
 
-export interface ChecklistIndexEntry {
-  checklist: ChecklistSummary;
-  /** The case-folded tag, name and title, joined by FIELD_SEPARATOR. */
+/** The forms in which one text is searched and sorted. */
+interface IndexedText {
   folded: string;
-  /** Like `folded`, without the spaces and punctuation that removeSeparators removes. */
+  /** Folded, and without separators. */
   compact: string;
+  sortKey: string;
+}
+
+/** `folded` and `compact` hold the tag, name and title, and `sortKey` the type, tag and title. */
+export interface ChecklistIndexEntry extends IndexedText {
+  checklist: ChecklistSummary;
 }
 
 /** A project's checklists, prepared once so that a search keystroke only compares strings. */
@@ -38,33 +43,34 @@ export async function loadChecklistIndex(
 
 export function buildChecklistIndex(checklists: ChecklistSummary[]): ChecklistIndex {
   // Most texts repeat across checklists.
-  const getFoldedText = memoize(foldCase);
-  const getCompactText = memoize(removeSeparators);
-  const getSortKey = memoize((text: string) => getNaturalSortKey(getFoldedText(text)));
-
-  const sortedChecklists = sortByKey(checklists, ({ equipmentType, equipmentTag, title }) =>
-    [equipmentType, equipmentTag, title].map(getSortKey).join(FIELD_SEPARATOR),
-  );
-  const entries = sortedChecklists.map((checklist) => {
-    const { equipmentTag, equipmentName, title } = checklist;
-    const foldedFields = [equipmentTag, equipmentName, title].map(getFoldedText);
+  const getIndexedText = memoize(indexText);
+  const entries = checklists.map((checklist) => {
+    const type = getIndexedText(checklist.equipmentType);
+    const tag = getIndexedText(checklist.equipmentTag);
+    const name = getIndexedText(checklist.equipmentName);
+    const title = getIndexedText(checklist.title);
     return {
       checklist,
-      folded: foldedFields.join(FIELD_SEPARATOR),
-      compact: foldedFields.map(getCompactText).join(FIELD_SEPARATOR),
+      folded: joinFields(tag.folded, name.folded, title.folded),
+      compact: joinFields(tag.compact, name.compact, title.compact),
+      sortKey: joinFields(type.sortKey, tag.sortKey, title.sortKey),
     };
   });
   const locations = uniq(checklists.map((checklist) => checklist.location)).filter(Boolean);
   return {
-    entriesByKind: groupBy(entries, (entry) => entry.checklist.kind),
-    locations: sortByKey(locations, getNaturalSortKey),
+    entriesByKind: groupBy(sortBy(entries, ['sortKey']), (entry) => entry.checklist.kind),
+    locations: sortBy(
+      locations.map((location) => ({ location, sortKey: getNaturalSortKey(location) })),
+      ['sortKey'],
+    ).map(({ location }) => location),
   };
 }
 
-/** Computes each key once. es-toolkit's sortBy computes two for every comparison. */
-function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  return sortBy(
-    items.map((item) => ({ item, key: getKey(item) })),
-    ['key'],
-  ).map(({ item }) => item);
+function indexText(text: string): IndexedText {
+  const folded = foldCase(text);
+  return { folded, compact: removeSeparators(folded), sortKey: getNaturalSortKey(folded) };
+}
+
+function joinFields(...fields: string[]): string {
+  return fields.join(FIELD_SEPARATOR);
 }
