@@ -53,9 +53,15 @@ export async function getAnswers(
 ): Promise<AnswersByQuestionId> {
   const rows = await database.query<
     ContentRow &
-      Pick<Answer, 'questionId' | 'syncState' | 'rejectReason'> & { serverContent: string | null }
+      Pick<Answer, 'questionId' | 'syncState' | 'rejectReason'> & {
+        serverContent: string | null;
+        rejectedFields: string;
+      }
   >(
-    `SELECT questionId, syncState, rejectReason, serverContent, ${CONTENT_COLUMNS.join()}
+    `SELECT questionId, syncState, rejectReason, serverContent, ${CONTENT_COLUMNS.join()},
+       (SELECT json_group_array(payload ->> 'field') FROM outbox
+        WHERE (checklistId, questionId) = (answers.checklistId, answers.questionId)
+          AND kind = 'answer_upsert' AND state = 'rejected') AS rejectedFields
      FROM answers WHERE checklistId = ?`,
     [checklistId],
   );
@@ -65,6 +71,7 @@ export async function getAnswers(
       {
         ...row,
         replacedRevision: parseJsonColumn(row.replacedRevision),
+        rejectedFields: JSON.parse(row.rejectedFields),
         serverContent: parseJsonColumn(row.serverContent),
       },
     ]),

@@ -11,6 +11,7 @@ export interface Answer extends AnswerContent {
   questionId: string;
   syncState: 'pending' | 'synced' | 'rejected';
   rejectReason: string | null;
+  rejectedFields: AnswerField[];
   /** The server's last known content while local edits cover it, and null otherwise. */
   serverContent: AnswerContent | null;
 }
@@ -46,15 +47,17 @@ export function computeAnswer(state: AnswerState): Answer {
       questionId,
       syncState: 'synced',
       rejectReason: null,
+      rejectedFields: [],
       serverContent: null,
     };
   }
-  const rejectedItem = items.find((item) => item.state === 'rejected');
+  const rejectedItems = items.filter((item) => item.state === 'rejected');
   return {
     ...items.reduce(applyItem, serverContent),
     questionId,
-    syncState: rejectedItem ? 'rejected' : 'pending',
-    rejectReason: rejectedItem?.error ?? null,
+    syncState: rejectedItems.length > 0 ? 'rejected' : 'pending',
+    rejectReason: rejectedItems[0]?.error ?? null,
+    rejectedFields: rejectedItems.map((item) => item.payload.field),
     serverContent,
   };
 }
