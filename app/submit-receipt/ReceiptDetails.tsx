@@ -35,7 +35,8 @@ export function ReceiptDetails({ receipt }: ReceiptDetailsProps): ReactElement {
     .join(' · ');
 
   return (
-    <ScreenScrollView padding={SPACING.xl}>
+    // The receipt holds no control, so a hardware keyboard can only scroll it if it takes the focus.
+    <ScreenScrollView role="region" tabIndex={0} padding={SPACING.xl}>
       <Logo height={isTallWindow ? undefined : SMALL_LOGO_HEIGHT} />
       <Text role="heading" variant="display">
         Signed off
