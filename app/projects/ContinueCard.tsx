@@ -25,7 +25,7 @@ export function ContinueCard({ checklist }: ContinueCardProps): ReactElement {
     >
       <Text variant="label">Continue</Text>
       <View style={styles.row}>
-        <ChecklistLabel tag={equipmentTag} title={title} style={styles.label} />
+        <ChecklistLabel tag={equipmentTag} title={title} numberOfLines={1} style={styles.label} />
         <Text variant="mono">{`${answeredCount}/${requiredCount}`}</Text>
         <Icon name="arrow-right" />
       </View>
