@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { OpenSyncButton } from '@/components/OpenSyncButton';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 
 export function AccessRemovedBanner(): ReactElement {
-  const navigation = useNavigation();
-
   return (
     <Banner
       tone="errorContainer"
@@ -17,12 +14,7 @@ export function AccessRemovedBanner(): ReactElement {
       message="This project is read-only. It stays on this phone until you handle your changes."
       style={styles.banner}
     >
-      <Button
-        label="Review in Sync"
-        variant="secondary"
-        size="medium"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Sync' }, { pop: true })}
-      />
+      <OpenSyncButton />
     </Banner>
   );
 }

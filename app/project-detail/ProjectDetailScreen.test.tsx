@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { fillField, pressButton, saveYesAnswers } from '@/tests/support/app/actions';
@@ -10,6 +10,8 @@ import {
 } from '@/tests/support/app/projectDetail';
 import { pullToRefresh } from '@/tests/support/app/pullToRefresh';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
+
+afterEach(() => jest.useRealTimers());
 
 describe('segments', () => {
   test('Checklists opens first, offline', async () => {
@@ -183,6 +185,18 @@ describe('navigation', () => {
     expect(app.getCurrentRoute().params).toMatchObject({ checklistId: 'functional-test-1' });
   });
 
+  test('the list keeps its state through ten minutes on a checklist', async () => {
+    await renderProjectDetail();
+    await pressButton(/^VAV boxes/);
+    jest.useFakeTimers();
+    await pressButton(/^AHU-1,/);
+    await act(() => jest.advanceTimersByTimeAsync(600_000));
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^VAV boxes/ })).toBeCollapsed();
+  });
+
   test('a row shows an answer after the user returns from its checklist', async () => {
     const app = await renderProjectDetail({ isOnline: false });
     await pressButton(/^AHU-1,/);
@@ -219,7 +233,7 @@ describe('changes on the server', () => {
     app.server.updateRecord('projects', 'project-1', { memberIds: [] });
     await saveYesAnswers(app, ['doors']);
 
-    await pressButton('Review in Sync');
+    await pressButton('Resolve in Sync');
 
     expect(app.getCurrentRoute().name).toBe('Sync');
   });
