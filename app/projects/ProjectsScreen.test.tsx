@@ -91,6 +91,17 @@ describe('sync state', () => {
     await waitFor(() => expect(screen.queryByText(/Showing your sync from/)).toBeNull());
   });
 
+  test('the sync after a reconnect is not shown as a failure', async () => {
+    const app = await renderApp({ isOnline: false });
+    const { promise, resolve: resumeRequests } = Promise.withResolvers<void>();
+    app.server.interceptRequest = () => promise;
+
+    await app.setOnline(true);
+
+    expect(await screen.findByText(/^Reconnecting to the server\./)).toBeOnTheScreen();
+    resumeRequests();
+  });
+
   test('a failed refresh is named while the device is online', async () => {
     const app = await renderApp();
     app.server.interceptRequest = () => ({ status: 500, body: '' });
