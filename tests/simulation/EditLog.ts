@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import type { AnswerField } from '@/lib/answers/computeAnswer';
 import type { SubmittedAnswer } from '@/lib/api/types';
 
-import type { SimulatedDevice } from './world/SimulatedDevice';
+import type { SimulatedDevice } from './system/SimulatedDevice';
 
 interface Attribution {
   authorId: string;

@@ -8,8 +8,12 @@ import { type Stack, startTemporaryStack } from '@/dev/stack';
 import { createEventCounter, EXPECTED_EVENTS } from './eventCounts';
 import { runSimulation } from './runSimulation';
 import { stepsArbitrary } from './steps';
-import { installDeviceTimers } from './world/deviceTimers';
-import { createSharedFixture, createWorld, type SharedFixture } from './world/World';
+import { installDeviceTimers } from './system/deviceTimers';
+import {
+  createSharedFixture,
+  createSimulatedSystem,
+  type SharedFixture,
+} from './system/SimulatedSystem';
 
 const DEFAULT_RUN_COUNT = 40;
 
@@ -40,8 +44,8 @@ test.for(range(firstSeed, firstSeed + runCount))(
   'three devices lose no edit and converge with seed %i',
   async (seed) => {
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-      await using world = await createWorld(fixture, events);
-      await runSimulation(world, steps);
+      await using system = await createSimulatedSystem(fixture, events);
+      await runSimulation(system, steps);
     });
 
     await fc.assert(property, { seed, numRuns: 1 });

@@ -9,8 +9,8 @@ import { getAnswer } from '@/tests/support/session/sessionActions';
 
 import { getAttribution, recordEdit } from './recordEdit';
 import type { Change } from '../EditLog';
-import type { ConfirmDialog, SimulatedDevice } from '../world/SimulatedDevice';
-import { QUESTIONS, type World } from '../world/World';
+import type { ConfirmDialog, SimulatedDevice } from '../system/SimulatedDevice';
+import { QUESTIONS, type SimulatedSystem } from '../system/SimulatedSystem';
 
 export async function readDisplayedChange(
   { session }: SimulatedDevice,
@@ -24,14 +24,14 @@ export async function readDisplayedChange(
 }
 
 export async function editAnswer(
-  world: World,
+  system: SimulatedSystem,
   device: SimulatedDevice,
   edit: AnswerEdit,
   saveEdit = saveAnswer,
 ): Promise<void> {
   const displayedChange = await readDisplayedChange(device, edit);
   if (edit.content === (displayedChange?.content ?? null)) return;
-  await recordEdit(world, device, displayedChange, async () => {
+  await recordEdit(system, device, displayedChange, async () => {
     await saveEdit(device.session, edit);
     return { kind: 'answer_upsert', ...edit, ...getAttribution(device) };
   });
@@ -39,17 +39,17 @@ export async function editAnswer(
 
 /** On a locked checklist, this is text that the user was typing when a pull locked it. */
 export async function typeText(
-  world: World,
+  system: SimulatedSystem,
   device: SimulatedDevice,
   edit: AnswerEdit,
 ): Promise<void> {
   const checklist = await getChecklist(device.session.database, edit.checklistId);
   if (!checklist || (checklist.lock && edit.content === null)) return;
-  await editAnswer(world, device, edit, saveTextDraft);
+  await editAnswer(system, device, edit, saveTextDraft);
 }
 
 export async function openSubmitDialog(
-  world: World,
+  system: SimulatedSystem,
   device: SimulatedDevice,
   checklistId: string,
 ): Promise<ConfirmDialog> {
@@ -62,7 +62,7 @@ export async function openSubmitDialog(
   });
 
   return () =>
-    recordEdit(world, device, null, async () => {
+    recordEdit(system, device, null, async () => {
       await submitChecklist(session, checklistId, review.answers);
       return { kind: 'submit', checklistId, answers, ...getAttribution(device) };
     });

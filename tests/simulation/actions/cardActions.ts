@@ -8,10 +8,14 @@ import { getAttribution } from './recordEdit';
 import { listCards, readOutboxChanges } from '../changes';
 import { type Change, includesChange } from '../EditLog';
 import { selectItem, type StepOfKind } from '../steps';
-import type { ConfirmDialog, SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import type { ConfirmDialog, SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
-type CardHandler = (world: World, device: SimulatedDevice, card: AttentionCard) => Promise<void>;
+type CardHandler = (
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+  card: AttentionCard,
+) => Promise<void>;
 
 const CARD_HANDLERS: Record<CardAction, CardHandler> = {
   use_mine: copyAnswers,
@@ -25,7 +29,7 @@ const CARD_HANDLERS: Record<CardAction, CardHandler> = {
 };
 
 export async function openCardDialog(
-  world: World,
+  system: SimulatedSystem,
   device: SimulatedDevice,
   { cardIndex, actionIndex }: StepOfKind<'resolve_card'>,
 ): Promise<ConfirmDialog | null> {
@@ -33,12 +37,16 @@ export async function openCardDialog(
   if (!card) return null;
   const action = selectItem(card.actions, actionIndex)!;
   return async () => {
-    await CARD_HANDLERS[action](world, device, card);
-    world.events.increment(`card:${action}`);
+    await CARD_HANDLERS[action](system, device, card);
+    system.events.increment(`card:${action}`);
   };
 }
 
-export async function dismissCard({ log }: World, device: SimulatedDevice, card: AttentionCard) {
+export async function dismissCard(
+  { log }: SimulatedSystem,
+  device: SimulatedDevice,
+  card: AttentionCard,
+) {
   const changes = await readCardChanges(device, card);
   await dismissItems(device.session, getSelection(card));
   for (const edit of log.listCurrentEdits(device)) {
@@ -46,7 +54,7 @@ export async function dismissCard({ log }: World, device: SimulatedDevice, card:
   }
 }
 
-async function copyAnswers({ log }: World, device: SimulatedDevice, card: AttentionCard) {
+async function copyAnswers({ log }: SimulatedSystem, device: SimulatedDevice, card: AttentionCard) {
   const changes = await readCardChanges(device, card);
   await copyToNewAnswers(device.session, getSelection(card));
   for (const change of changes.filter(({ kind }) => kind === 'answer_upsert')) {
@@ -54,15 +62,15 @@ async function copyAnswers({ log }: World, device: SimulatedDevice, card: Attent
   }
 }
 
-async function submitAgain(world: World, device: SimulatedDevice, card: AttentionCard) {
-  const confirmDialog = await openSubmitDialog(world, device, card.checklist.id);
+async function submitAgain(system: SimulatedSystem, device: SimulatedDevice, card: AttentionCard) {
+  const confirmDialog = await openSubmitDialog(system, device, card.checklist.id);
   await confirmDialog();
 }
 
 /** Removing a failed photo also withdraws the submit that waits for it. */
-async function removePhoto(world: World, device: SimulatedDevice, card: AttentionCard) {
-  await recordPhotoDeletion(world, device, getFailedPhoto(card), removeFailedPhoto);
-  for (const edit of world.log.listCurrentEdits(device)) {
+async function removePhoto(system: SimulatedSystem, device: SimulatedDevice, card: AttentionCard) {
+  await recordPhotoDeletion(system, device, getFailedPhoto(card), removeFailedPhoto);
+  for (const edit of system.log.listCurrentEdits(device)) {
     const { kind, checklistId } = edit.change;
     if (kind === 'submit' && checklistId === card.checklist.id) edit.state = 'replaced';
   }

@@ -2,8 +2,8 @@ import { FAILED_PHOTO_ATTEMPT_COUNT } from '@/constants/limits';
 import { expireAccessToken, getTokens } from '@/tests/support/stack/tokens';
 
 import type { Fault } from '../steps';
-import { ProcessKilledError, type SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import { ProcessKilledError, type SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
 export async function runSync(device: SimulatedDevice, fault?: Fault, pathPrefix?: string) {
   if (!device.session.sync.getState().isSyncing) await device.startSync();
@@ -21,13 +21,17 @@ export async function failUploads(device: SimulatedDevice) {
   }
 }
 
-export async function advanceTimers(world: World, device: SimulatedDevice, durationMs: number) {
+export async function advanceTimers(
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+  durationMs: number,
+) {
   const { network, clock } = device;
   await device.runAction(() => {
     const requestCount = network.listInFlightPaths().length;
     clock.tick(durationMs);
     const hasTimedOut = network.listInFlightPaths().length < requestCount;
-    if (hasTimedOut) world.events.increment('request_timeout');
+    if (hasTimedOut) system.events.increment('request_timeout');
   });
 }
 
@@ -35,16 +39,20 @@ export async function advanceTimers(world: World, device: SimulatedDevice, durat
  * Delivers the oldest response in flight, and kills the app `statementCount` SQL statements later.
  * No later statement runs, not even a ROLLBACK.
  */
-export async function restartApp(world: World, device: SimulatedDevice, statementCount: number) {
+export async function restartApp(
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+  statementCount: number,
+) {
   const { host, network } = device;
   let remainingCount = statementCount;
   host.beforeStatement = () => {
     remainingCount -= 1;
     if (remainingCount < 0) throw new ProcessKilledError();
   };
-  if (network.listInFlightPaths().length > 0) world.events.increment('restart_during_request');
+  if (network.listInFlightPaths().length > 0) system.events.increment('restart_during_request');
   await network.completeRequest(0, null);
-  if (remainingCount < 0) world.events.increment('restart_during_statement');
+  if (remainingCount < 0) system.events.increment('restart_during_statement');
 
   remainingCount = 0;
   await device.closeApp();
@@ -54,13 +62,13 @@ export async function restartApp(world: World, device: SimulatedDevice, statemen
 }
 
 /** Expires both of the device's tokens. The server's session stays valid for later runs. */
-export async function expireTokens({ stack }: World, { session }: SimulatedDevice) {
+export async function expireTokens({ stack }: SimulatedSystem, { session }: SimulatedDevice) {
   await expireAccessToken(stack, session);
   const { accessToken: expiredToken } = await getTokens(session);
   await session.setTokens({ accessToken: expiredToken, refreshToken: expiredToken });
 }
 
-export async function signInIfExpired({ events }: World, device: SimulatedDevice) {
+export async function signInIfExpired({ events }: SimulatedSystem, device: SimulatedDevice) {
   if (device.session.sync.getState().failure !== 'session_expired') return;
   await device.signIn();
   events.increment('sign_in_after_expiry');

@@ -8,37 +8,41 @@ import { createJpegBytes } from '@/tests/support/stack/jpeg';
 import { getAttribution, recordEdit } from './recordEdit';
 import { getPhotoChange } from '../changes';
 import { selectItem } from '../steps';
-import type { ConfirmDialog, SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import type { ConfirmDialog, SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
-export function takePhoto(world: World, device: SimulatedDevice, key: AnswerKey): Promise<void> {
+export function takePhoto(
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+  key: AnswerKey,
+): Promise<void> {
   const bytes = createJpegBytes();
   const sha256 = hash('sha256', bytes);
-  return recordEdit(world, device, null, async () => {
+  return recordEdit(system, device, null, async () => {
     const photoId = await addPhoto(device.session, key, device.host.createTemporaryFile(bytes));
     return { kind: 'photo_meta', ...key, photoId, sha256, ...getAttribution(device) };
   });
 }
 
 export function recordPhotoDeletion(
-  world: World,
+  system: SimulatedSystem,
   device: SimulatedDevice,
   photo: Photo,
   saveDeletion: typeof deletePhoto,
 ): Promise<void> {
-  return recordEdit(world, device, getPhotoChange(photo), async () => {
+  return recordEdit(system, device, getPhotoChange(photo), async () => {
     await saveDeletion(device.session, photo);
     return { kind: 'photo_delete', checklistId: photo.checklistId, photoId: photo.id };
   });
 }
 
 export async function openDeletePhotoDialog(
-  world: World,
+  system: SimulatedSystem,
   device: SimulatedDevice,
   photoIndex: number,
 ): Promise<ConfirmDialog | null> {
   const { database, user } = device.session;
   const photos = await selectPhotos(database, 'takenBy = ? AND NOT deleted', [user.id]);
   const photo = selectItem(photos, photoIndex);
-  return photo ? () => recordPhotoDeletion(world, device, photo, deletePhoto) : null;
+  return photo ? () => recordPhotoDeletion(system, device, photo, deletePhoto) : null;
 }

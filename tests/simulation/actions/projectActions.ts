@@ -7,33 +7,39 @@ import {
   reopenChecklist,
 } from '@/tests/support/stack/projects';
 
-import type { World } from '../world/World';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
-export async function removeAccess({ stack, project, memberIds }: World, user: Account) {
+export async function removeAccess({ stack, project, memberIds }: SimulatedSystem, user: Account) {
   if (memberIds.delete(user.id)) await removeMember(stack, project.id, user);
 }
 
-export async function restoreAccess({ stack, project, memberIds, events }: World, user: Account) {
+export async function restoreAccess(
+  { stack, project, memberIds, events }: SimulatedSystem,
+  user: Account,
+) {
   if (memberIds.has(user.id)) return;
   await addMember(stack, project.id, user);
   memberIds.add(user.id);
   events.increment('access_restored');
 }
 
-export async function removeChecklist({ stack, deletedChecklistIds }: World, checklistId: string) {
+export async function removeChecklist(
+  { stack, deletedChecklistIds }: SimulatedSystem,
+  checklistId: string,
+) {
   await deleteChecklist(stack, checklistId);
   deletedChecklistIds.add(checklistId);
 }
 
-export async function restoreChecklists({ stack, project, deletedChecklistIds }: World) {
+export async function restoreChecklists({ stack, project, deletedChecklistIds }: SimulatedSystem) {
   if (deletedChecklistIds.size > 0) await putChecklists(stack, project);
   deletedChecklistIds.clear();
 }
 
-export async function reopenAfterSubmit(world: World, checklistId: string) {
-  const hasSubmit = world.log.edits.some(
+export async function reopenAfterSubmit(system: SimulatedSystem, checklistId: string) {
+  const hasSubmit = system.log.edits.some(
     ({ change }) => change.kind === 'submit' && change.checklistId === checklistId,
   );
-  if (!hasSubmit || world.deletedChecklistIds.has(checklistId)) return;
-  await reopenChecklist(world.stack, checklistId);
+  if (!hasSubmit || system.deletedChecklistIds.has(checklistId)) return;
+  await reopenChecklist(system.stack, checklistId);
 }

@@ -1,6 +1,6 @@
 import type { Change } from '../EditLog';
-import type { SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import type { SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
 const EVENTS_BY_PATH_PREFIX = {
   '/outbox': 'edit:during_push',
@@ -14,7 +14,7 @@ export function getAttribution({ user, host }: SimulatedDevice) {
 
 /** Logs the change that `saveEdit` resolves to. It replaces `displayedChange` on the screen. */
 export async function recordEdit(
-  { log, events }: World,
+  { log, events }: SimulatedSystem,
   device: SimulatedDevice,
   displayedChange: Change | null,
   saveEdit: () => Promise<Change>,

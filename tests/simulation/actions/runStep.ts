@@ -17,12 +17,16 @@ import {
 } from './projectActions';
 import { runUserStep } from './runUserStep';
 import { selectItem, type Step } from '../steps';
-import type { SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import type { SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
 /** A step that is not possible in the current state does nothing. */
-export async function runStep(world: World, device: SimulatedDevice, step: Step): Promise<void> {
-  const { stack, project } = world;
+export async function runStep(
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+  step: Step,
+): Promise<void> {
+  const { stack, project } = system;
   const { host, network } = device;
   switch (step.kind) {
     case 'sync':
@@ -41,35 +45,35 @@ export async function runStep(world: World, device: SimulatedDevice, step: Step)
     case 'receive_live_update':
       return device.runAction(host.emitLiveUpdate);
     case 'advance_timers':
-      return advanceTimers(world, device, step.durationMs);
+      return advanceTimers(system, device, step.durationMs);
     case 'disconnect':
       return device.runAction(() => host.setOnline(false));
     case 'reconnect':
       return device.runAction(() => host.setOnline(true));
     case 'restart':
-      return restartApp(world, device, step.statementCount);
+      return restartApp(system, device, step.statementCount);
     case 'set_clock':
       device.clockOffsetMs = step.offsetMs;
       return;
     case 'expire_access_token':
       return expireAccessToken(stack, device.session);
     case 'expire_session':
-      return expireTokens(world, device);
+      return expireTokens(system, device);
     case 'sign_in':
-      return signInIfExpired(world, device);
+      return signInIfExpired(system, device);
 
     case 'remove_access':
-      return removeAccess(world, device.user);
+      return removeAccess(system, device.user);
     case 'restore_access':
-      return restoreAccess(world, device.user);
+      return restoreAccess(system, device.user);
     case 'delete_checklist':
-      return removeChecklist(world, selectItem(project.checklistIds, step.checklistIndex)!);
+      return removeChecklist(system, selectItem(project.checklistIds, step.checklistIndex)!);
     case 'restore_checklists':
-      return restoreChecklists(world);
+      return restoreChecklists(system);
     case 'reopen_checklist':
-      return reopenAfterSubmit(world, selectItem(project.checklistIds, step.checklistIndex)!);
+      return reopenAfterSubmit(system, selectItem(project.checklistIds, step.checklistIndex)!);
 
     default:
-      return device.runAction(() => runUserStep(world, device, step));
+      return device.runAction(() => runUserStep(system, device, step));
   }
 }

@@ -12,13 +12,13 @@ import { listFiles } from '@/tests/support/device/nodeFileStore';
 import { readSyncStatus } from '@/tests/support/session/sessionActions';
 
 import { getExpectedProgress } from './displayAssertions';
-import type { SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import type { SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
 const REMOVED_CHECKLIST_CONTENT = { checklist: null, answers: {}, photos: [] };
 
 export async function assertDeviceEqualsServer(
-  { memberIds }: World,
+  { memberIds }: SimulatedSystem,
   device: SimulatedDevice,
   results: ProjectResults,
 ): Promise<void> {

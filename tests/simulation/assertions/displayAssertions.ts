@@ -12,8 +12,8 @@ import { getAnswer, listOutboxItems } from '@/tests/support/session/sessionActio
 import { readDisplayedChange } from '../actions/answerActions';
 import { listCards, readOutboxChanges } from '../changes';
 import { includesChange } from '../EditLog';
-import { ProcessKilledError, type SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import { ProcessKilledError, type SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
 /** `requiredValue` is the value of the template's only required, and only Yes/No, question. */
 export function getExpectedProgress(requiredValue: string | null | undefined): Progress {
@@ -44,11 +44,14 @@ export async function assertOutboxIsListed({ session }: SimulatedDevice): Promis
 }
 
 /** Until a checklist is recorded, it shows the user's unsynced answers and photos. */
-export async function assertUnsyncedEditsAreDisplayed(world: World, device: SimulatedDevice) {
+export async function assertUnsyncedEditsAreDisplayed(
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+) {
   const { database } = device.session;
   const outboxChanges = [...(await readOutboxChanges(device.session)).values()];
 
-  for (const { change } of world.log.listCurrentEdits(device)) {
+  for (const { change } of system.log.listCurrentEdits(device)) {
     if (change.kind === 'submit' || !includesChange(outboxChanges, change)) continue;
     const checklist = await getChecklist(database, change.checklistId);
     if (checklist?.recordedAtServer) continue;
@@ -64,8 +67,11 @@ export async function assertUnsyncedEditsAreDisplayed(world: World, device: Simu
   }
 }
 
-export async function assertProgressMatchesAnswers(world: World, { session }: SimulatedDevice) {
-  for (const checklistId of world.project.checklistIds) {
+export async function assertProgressMatchesAnswers(
+  system: SimulatedSystem,
+  { session }: SimulatedDevice,
+) {
+  for (const checklistId of system.project.checklistIds) {
     const checklist = await getChecklist(session.database, checklistId);
     if (!checklist) continue;
     const answer = await getAnswer(session, 'doors', checklistId);

@@ -5,23 +5,29 @@ import { fetchHistory } from '@/tests/support/stack/serverState';
 
 import { listStoredChanges, readOutboxChanges } from '../changes';
 import { type Change, type ConfirmedEdit, includesChange } from '../EditLog';
-import type { SimulatedDevice } from '../world/SimulatedDevice';
-import type { World } from '../world/World';
+import type { SimulatedDevice } from '../system/SimulatedDevice';
+import type { SimulatedSystem } from '../system/SimulatedSystem';
 
-export async function refreshHistories({ stack, histories }: World, checklistIds: string[]) {
+export async function refreshHistories(
+  { stack, histories }: SimulatedSystem,
+  checklistIds: string[],
+) {
   for (const checklistId of new Set(checklistIds)) {
     histories.set(checklistId, await fetchHistory(stack, checklistId));
   }
 }
 
 /** Each confirmed edit is pending, rejected or stored, unless its author replaced or dismissed it. */
-export async function assertNoEditIsLost(world: World, device: SimulatedDevice): Promise<void> {
+export async function assertNoEditIsLost(
+  system: SimulatedSystem,
+  device: SimulatedDevice,
+): Promise<void> {
   const outboxChanges = await readOutboxChanges(device.session);
 
   function listLostChanges(): Change[] {
-    const storedChanges = [...world.histories.values()].flatMap(listStoredChanges);
+    const storedChanges = [...system.histories.values()].flatMap(listStoredChanges);
     const keptChanges = [...outboxChanges.values(), ...storedChanges];
-    return world.log
+    return system.log
       .listCurrentEdits(device)
       .filter((edit) => !includesChange(keptChanges, edit.change))
       .filter((edit) => !isLocalCancellation(edit, keptChanges))
@@ -30,12 +36,12 @@ export async function assertNoEditIsLost(world: World, device: SimulatedDevice):
 
   // A history only grows, so it is fetched again only if the cached one lacks a change.
   const checklistIds = listLostChanges().map(({ checklistId }) => checklistId);
-  await refreshHistories(world, checklistIds);
+  await refreshHistories(system, checklistIds);
   expect(listLostChanges(), 'lost changes').toEqual([]);
 }
 
 /** Changes are compared whole, so this also fails for a changed author or capture time. */
-export function assertServerHoldsOnlyConfirmedEdits({ log, histories }: World): void {
+export function assertServerHoldsOnlyConfirmedEdits({ log, histories }: SimulatedSystem): void {
   const storedChanges = [...histories.values()].flatMap(listStoredChanges);
   const allowedChanges = log.edits
     .filter((edit) => edit.state !== 'dismissed')

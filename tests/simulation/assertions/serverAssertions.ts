@@ -5,7 +5,7 @@ import type { ProjectResults } from '@/dev/stack';
 import { type AnswerField, getRevision } from '@/lib/answers/computeAnswer';
 
 import type { ChecklistHistory } from '../changes';
-import { QUESTIONS } from '../world/World';
+import { QUESTIONS } from '../system/SimulatedSystem';
 
 const FIELDS: AnswerField[] = ['value', 'note'];
 const FIELD_KEYS = QUESTIONS.flatMap(({ id }) =>

@@ -27,7 +27,7 @@ export interface SharedFixture {
 }
 
 /** The state of one run: a new project, two users and three new devices. */
-export interface World extends AsyncDisposable {
+export interface SimulatedSystem extends AsyncDisposable {
   stack: Stack;
   project: TestProject;
   memberIds: Set<string>;
@@ -47,7 +47,10 @@ export async function createSharedFixture(stack: Stack): Promise<SharedFixture> 
   return { stack, templateId, signInResults };
 }
 
-export async function createWorld(fixture: SharedFixture, events: EventCounter): Promise<World> {
+export async function createSimulatedSystem(
+  fixture: SharedFixture,
+  events: EventCounter,
+): Promise<SimulatedSystem> {
   const { stack, templateId, signInResults } = fixture;
   const project = await createProject(stack, { templateId });
   const users = signInResults.map(({ user }) => user);

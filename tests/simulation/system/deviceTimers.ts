@@ -9,7 +9,7 @@ const clockStorage = new AsyncLocalStorage<Clock>();
 /** Fakes the timers inside runWithClock only. Node's fetch and the stack need the real ones. */
 export function installDeviceTimers(): void {
   const getTimers = () => clockStorage.getStore() ?? realTimers;
-  vi.stubGlobal('setTimeout', (...args) => getTimers().setTimeout(...args));
+  vi.stubGlobal('setTimeout', (callback, ...args) => getTimers().setTimeout(callback, ...args));
   vi.stubGlobal('clearTimeout', (timer) => getTimers().clearTimeout(timer));
 }
 
