@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/components/ui/useAppTheme';
 import { RADII, SPACING } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useUserName } from '@/hooks/useUserName';
 import type { AnswerField, Revision } from '@/lib/answers/computeAnswer';
 import type { Question } from '@/lib/checklists/sections';
@@ -32,6 +33,7 @@ export function AnswerComparison({
   localContent,
   serverRevision,
 }: AnswerComparisonProps): ReactElement {
+  const currentDate = useCurrentDate();
   const { colors } = useAppTheme();
   const { user } = useSession();
   const authorName = useUserName(serverRevision?.authorId ?? null);
@@ -46,7 +48,9 @@ export function AnswerComparison({
     },
     {
       label: isByTeammate ? authorName : 'On the server',
-      detail: serverRevision ? formatShortTime(serverRevision.capturedAt) : 'at last sync',
+      detail: serverRevision
+        ? formatShortTime(serverRevision.capturedAt, currentDate)
+        : 'at last sync',
       content: serverRevision?.content ?? null,
       fill: colors.background,
     },
@@ -89,7 +93,7 @@ export function AnswerComparison({
 const styles = StyleSheet.create({
   sides: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  column: { flex: 1, justifyContent: 'space-between' },
   side: {
     gap: SPACING.xs / 2,
     padding: SPACING.sm,

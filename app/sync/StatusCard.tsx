@@ -7,13 +7,17 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/components/ui/useAppTheme';
+import { useIsSmallScreen } from '@/components/ui/useIsSmallScreen';
 import { SPACING, TONES } from '@/constants/theme';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { selectSyncCounts, selectSyncState, selectSyncStatus } from '@/store/syncStatusSlice';
 
 import { getStatusLines } from './statusLines';
 
 export function StatusCard(): ReactElement {
+  const currentDate = useCurrentDate();
   const { colors } = useAppTheme();
+  const isSmallScreen = useIsSmallScreen();
   const state = useSelector(selectSyncState);
   const counts = useSelector(selectSyncCounts);
   const { label, icon, tone } = getSyncStatusAppearance(useSelector(selectSyncStatus));
@@ -32,11 +36,16 @@ export function StatusCard(): ReactElement {
           </View>
         )}
       </View>
-      <Text role="heading" aria-live="polite" variant="headline" color={color}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant={isSmallScreen ? 'heading' : 'headline'}
+        color={color}
+      >
         {label}
       </Text>
       <View>
-        {getStatusLines(state, counts).map((line) => (
+        {getStatusLines(state, counts, currentDate).map((line) => (
           <Text key={line} color={color}>
             {line}
           </Text>
