@@ -1,5 +1,6 @@
 import { getChecklist } from '@/lib/checklists/getChecklist';
 import { dismissItems } from '@/lib/outbox/resolveRejections';
+import { pullChanges } from '@/lib/sync/pullChanges';
 import { applySyncPage } from '@/lib/sync/applySyncPage';
 import { buildChecklist } from '@/tests/support/fakeServer/records';
 import {
@@ -70,4 +71,18 @@ test('a project that is unshared before its own row was pulled leaves no checkli
   await session.sync.syncNow();
 
   expect(await findScannedChecklists(session.database, 'AHU-1')).toEqual([]);
+});
+
+test('a restored checklist keeps the answers that arrive on a page before its record', async () => {
+  const { server, session } = await createSyncedSession();
+  await saveValue(session, 'doors', 'no');
+  server.updateRecord('checklists', CHECKLIST_ID, { deleted: true });
+  await pullChanges(session);
+  server.addAnswer({ questionId: 'filters', content: 'yes' });
+  server.updateRecord('checklists', CHECKLIST_ID, { deleted: false });
+  server.pageSize = 1;
+
+  await session.sync.syncNow();
+
+  expect(await getAnswer(session, 'filters')).toMatchObject({ value: 'yes' });
 });

@@ -3,7 +3,10 @@ import { CHECKLIST_TABLES_SQL } from '@/lib/checklists/checklistSummaries';
 import type { Queryable } from '@/lib/database/Database';
 import type { SqlValue } from '@/lib/device/SqliteDriver';
 
+// Removal waits for a pull's last page, because a restored checklist's answers can arrive before
+// the record that restores it.
 const IS_REMOVABLE_CHECKLIST_SQL = `deleted
+  AND NOT EXISTS (SELECT 1 FROM pull_state, json_each(remainingRowCounts) WHERE value > 0)
   AND NOT EXISTS (SELECT 1 FROM outbox WHERE checklistId = checklists.id)`;
 
 const EDITED_PROJECT_IDS_SQL =
