@@ -1,6 +1,7 @@
 import smtplib
 import ssl
 
+from email_validator import validate_email
 from flask import current_app, render_template
 from flask_mail import Connection, Message
 
@@ -32,11 +33,22 @@ class VerifiedConnection(Connection):
         return host
 
 
+def sanitize_subject(subject: str) -> str:
+    # Python decodes "=?...?=" when it folds a header, which can produce a line break.
+    return " ".join(subject.replace("=?", "= ?").split())
+
+
+def encode_address(email: str) -> str:
+    # Flask-Mail uses IDNA 2003, which maps straße.de to the different domain strasse.de.
+    address = validate_email(email, check_deliverability=False)
+    return f"{address.local_part}@{address.ascii_domain}"
+
+
 def send_mail(recipient: str, subject: str, template_name: str, **context: object) -> None:
     """Send the text and HTML versions of the template mail/<template_name>."""
     message = Message(
-        subject=" ".join(subject.split()),
-        recipients=[recipient],
+        subject=sanitize_subject(subject),
+        recipients=[encode_address(recipient)],
         body=render_template(f"mail/{template_name}.txt", **context),
         html=render_template(f"mail/{template_name}.html", **context),
     )

@@ -57,5 +57,10 @@ def send_pending_invitations() -> None:
     for invitation_id in db.session.scalars(select(PendingInvitation.id)).all():
         send_invitation.run(invitation_id)
     cutoff_time = get_current_time() - INVITATION_RETRY_PERIOD
-    db.session.execute(delete(PendingInvitation).where(PendingInvitation.created_at < cutoff_time))
+    for user_id in db.session.scalars(
+        delete(PendingInvitation)
+        .where(PendingInvitation.created_at < cutoff_time)
+        .returning(PendingInvitation.user_id)
+    ):
+        logger.error("Invitation for user %s expired unsent", user_id)
     db.session.commit()

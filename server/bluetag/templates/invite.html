@@ -37,7 +37,12 @@
       </svg>
       <h1>Bluetag</h1>
       <p class="introduction">
-        Open the app and sign in as <strong>{{ email }}</strong>. We will email you a code.
+        {% if email %}
+        Open the app and sign in as <strong>{{ email }}</strong>.
+        {% else %}
+        Open the app and sign in with the address that was invited.
+        {% endif %}
+        We will email you a code.
       </p>
       <a class="button" href="{{ app_url }}">Open Bluetag</a>
       <section>
