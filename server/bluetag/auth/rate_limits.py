@@ -1,4 +1,4 @@
-"""Limits on POST /auth/code. A crew shares one IP address, so the pair has the lowest limit."""
+"""Limits on POST /auth/code. Users often share an IP address, so the pair has the lowest one."""
 
 from collections.abc import Callable
 
@@ -23,9 +23,4 @@ def get_email_and_ip_key() -> str:
 
 
 def limit_code_requests(setting_name: str, get_key: Callable[[], str]) -> RouteLimit:
-    # Only accepted requests count, so one blocked client cannot use up the wider limits.
-    return limiter.limit(
-        lambda: current_app.config[setting_name],
-        key_func=get_key,
-        deduct_when=lambda response: response.status_code == 204,
-    )
+    return limiter.limit(lambda: current_app.config[setting_name], key_func=get_key)

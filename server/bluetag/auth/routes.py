@@ -24,10 +24,12 @@ def parse_limited_body() -> None:
     parse_declared_body()
 
 
+# Limits are counted from the innermost decorator and stop at the first that is exceeded, so one
+# blocked client does not consume the wider limits.
 @blueprint.post("/code")
-@limit_code_requests("CODE_LIMIT_PER_EMAIL_AND_IP", get_email_and_ip_key)
 @limit_code_requests("CODE_LIMIT_PER_EMAIL", get_email_key)
 @limit_code_requests("CODE_LIMIT_PER_IP", get_remote_address)
+@limit_code_requests("CODE_LIMIT_PER_EMAIL_AND_IP", get_email_and_ip_key)
 @api.validate(resp=Response("HTTP_204", HTTP_429=ErrorResponse))
 def request_code(json: CodeRequest) -> tuple[str, int]:
     """Mail a sign-in code. The response is the same whether or not the account exists."""

@@ -20,9 +20,12 @@ from bluetag.transactions import call_after_commit
 def store_photo(user_id: str, photo_id: str, checklist_id: str, received: ReceivedImage) -> None:
     """Store the bytes of a photo. Other devices see it once its photo_meta is accepted."""
     checklist = db.session.get(Checklist, checklist_id)
-    if checklist is None or not is_member(checklist.project_id, user_id):
+    if checklist is None:
         raise build_access_error()
-    lock_checklist_project(checklist)
+    # Membership is read under the lock, since it may have ended during the wait.
+    project = lock_checklist_project(checklist)
+    if not is_member(project.id, user_id):
+        raise build_access_error()
     require_not_deleted(checklist)
     binding = {"uploaded_by": user_id, "checklist_id": checklist_id, "sha256": received.sha256}
     db.session.execute(

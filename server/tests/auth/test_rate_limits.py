@@ -1,4 +1,7 @@
+from functools import partial
+
 from tests.support.clients import get_outcome
+from tests.support.concurrency import run_interleaved
 
 
 def request_code(client, email="dana@example.com", ip_address="192.0.2.1", **options):
@@ -11,6 +14,16 @@ def test_sixth_request_for_one_email_and_ip_address_is_limited(client):
     statuses = [request_code(client).status_code for _ in range(5)]
 
     assert (statuses, get_outcome(request_code(client))) == ([204] * 5, (429, "rate_limited"))
+
+
+def test_request_in_progress_counts_toward_the_limit(app, client):
+    send_request = partial(request_code, client)
+    for _ in range(4):
+        send_request()
+
+    responses = run_interleaved(app, send_request, "FROM users", send_request)
+
+    assert [response.status_code for response in responses] == [204, 429]
 
 
 def test_email_case_does_not_reset_the_limit(client):
@@ -27,13 +40,13 @@ def test_untrusted_forwarded_header_does_not_reset_the_limit(client):
     assert request_code(client, headers={"X-Forwarded-For": "192.0.2.9"}).status_code == 429
 
 
-def test_crew_on_one_ip_address_is_not_limited(client):
+def test_thirty_users_on_one_ip_address_are_not_limited(client):
     responses = [request_code(client, f"user{index}@example.com") for index in range(30)]
 
     assert {response.status_code for response in responses} == {204}
 
 
-def test_limited_client_does_not_use_up_the_limit_per_email(client):
+def test_limited_client_does_not_consume_the_limit_per_email(client):
     for _ in range(30):
         request_code(client)
 

@@ -1,12 +1,12 @@
 """Each race is forced by running a second request from inside the first one's transaction."""
 
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 from tests.factories import (
     add_member,
     build_answer_item,
     build_equipment,
+    build_image,
     build_submit_item,
     create_answer,
     create_checklists,
@@ -17,31 +17,7 @@ from tests.factories import (
     remove_member,
 )
 from tests.support.clients import get_outcome
-from tests.support.database import has_blocked_session, listen_to_engine
-from tests.support.services import wait_until
-
-
-def run_interleaved(app, first_request, statement_fragment, second_request):
-    """Return the results of two overlapping requests.
-
-    first_request pauses after its first SQL statement that contains statement_fragment, until
-    second_request has finished or is waiting for a lock.
-    """
-    futures = []
-    is_interleaved = False
-
-    def start_second_request(_connection, _cursor, statement, *_details):
-        nonlocal is_interleaved
-        if statement_fragment in statement and not is_interleaved:
-            is_interleaved = True
-            futures.append(executor.submit(second_request))
-            wait_until(lambda: futures[0].done() or has_blocked_session(app))
-
-    with (
-        listen_to_engine("after_cursor_execute", start_second_request),
-        ThreadPoolExecutor() as executor,
-    ):
-        return first_request(), futures[0].result()
+from tests.support.concurrency import run_interleaved
 
 
 def test_slow_write_is_not_missed_by_a_pull_that_saw_a_later_write(app, member, teammate):
@@ -85,6 +61,17 @@ def test_write_that_waited_for_a_removal_is_rejected(app, integration_client, me
         partial(remove_member, integration_client, member.email),
         "UPDATE memberships",
         partial(member.push_item, build_answer_item(member)),
+    )
+
+    assert get_outcome(response) == (409, "access_removed")
+
+
+def test_upload_that_waited_for_a_removal_is_rejected(app, integration_client, member):
+    _, response = run_interleaved(
+        app,
+        partial(remove_member, integration_client, member.email),
+        "UPDATE memberships",
+        partial(member.upload_photo, "photo-1", build_image()),
     )
 
     assert get_outcome(response) == (409, "access_removed")
