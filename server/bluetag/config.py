@@ -8,6 +8,7 @@ from limits import parse_many
 from pydantic import AfterValidator, Field, HttpUrl, NonNegativeInt, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MAX_REQUEST_BYTES = 64 * 1024 * 1024
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -21,6 +22,16 @@ def validate_rate_limit(value: str) -> str:
     return value
 
 
+def validate_service_url(value: str) -> str:
+    try:
+        make_url(value)
+    except ArgumentError:
+        # The original message can quote the password.
+        raise ValueError("expected scheme://user:password@host:port/database") from None
+    return value
+
+
+ServiceUrl = Annotated[str, AfterValidator(validate_service_url)]
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 Secret = Annotated[str, Field(min_length=32, repr=False)]
 
@@ -30,8 +41,8 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg2)?://", repr=False)
-    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    database_url: ServiceUrl = Field(pattern=r"^postgres(ql)?(\+psycopg2)?://", repr=False)
+    redis_url: ServiceUrl = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "bluetag"
     jwt_secret_key: Secret
     integration_api_key: Secret

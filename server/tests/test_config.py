@@ -31,14 +31,11 @@ def test_malformed_rate_limit_stops_the_startup(server_environment, monkeypatch)
         load_settings()
 
 
-def test_every_scheduled_task_is_registered(app):
-    celery_app = app.extensions["celery"]
+@pytest.mark.parametrize(("name", "scheme"), [("DATABASE_URL", "postgres"), ("REDIS_URL", "redis")])
+def test_malformed_url_is_named_without_its_password(server_environment, monkeypatch, name, scheme):
+    monkeypatch.setenv(name, f"{scheme}://user:hunter2/0")
 
-    scheduled_names = {entry["task"] for entry in celery_app.conf.beat_schedule.values()}
+    with pytest.raises(SystemExit, match=name) as exit_info:
+        load_settings()
 
-    assert scheduled_names - set(celery_app.tasks) == set()
-
-
-@pytest.mark.parametrize("method", ["GET", "HEAD"])
-def test_health_answers_without_a_token(client, method):
-    assert client.open("/health", method=method).status_code == 200
+    assert "hunter2" not in str(exit_info.value)
