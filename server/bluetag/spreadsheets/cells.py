@@ -6,6 +6,9 @@ from openpyxl.cell.cell import ERROR_CODES
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 ZERO_WIDTH_SPACE_PATTERN = re.compile(r"[\u200b\ufeff]")
+# What Excel writes to a CSV file for a room such as 1E15, and for a tag such as 3-12.
+CONVERTED_NUMBER_PATTERN = re.compile(r"\d[.,]\d+E[+-]\d{2,3}")
+CONVERTED_DATE_PATTERN = re.compile(r"\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)")
 ASCII_PUNCTUATION = str.maketrans("\u2010\u2013\u2014\u2212\u2018\u2019\u201c\u201d", "----''\"\"")
 
 
@@ -17,6 +20,12 @@ class InvalidCell:
 
 
 CellValue = str | InvalidCell
+
+
+def create_converted_cell(description: str) -> InvalidCell:
+    return InvalidCell(
+        f"contains {description}; format the column as text and type the value again"
+    )
 
 
 def normalize_text(text: str) -> str:
@@ -41,4 +50,8 @@ def parse_cell_text(raw_text: str) -> CellValue:
         return InvalidCell(f"contains the formula error {text}")
     if match := CONTROL_CHARACTER_PATTERN.search(text):
         return InvalidCell(f"contains the control character U+{ord(match[0]):04X}")
+    if CONVERTED_NUMBER_PATTERN.fullmatch(text):
+        return create_converted_cell(f"{text}, a number in scientific notation")
+    if CONVERTED_DATE_PATTERN.fullmatch(text):
+        return create_converted_cell(f"the date {text}")
     return text

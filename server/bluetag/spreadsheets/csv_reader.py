@@ -18,8 +18,10 @@ DELIMITERS = ("\t", ";", ",")
 def read_csv_table(content: bytes, layouts: Sequence[Layout]) -> Table:
     """Read delimited text with the delimiter that gives the best header."""
     text = decode_text(content)
+    # With the wrong delimiter, a closing quote can open a field that exceeds the size limit.
+    sample = text[: csv.field_size_limit()]
     headers = {
-        delimiter: find_header(read_rows(text, delimiter, strict=False), layouts)
+        delimiter: find_header(read_rows(sample, delimiter, strict=False), layouts)
         for delimiter in DELIMITERS
     }
     delimiter, header = max(

@@ -17,7 +17,7 @@ QUESTION_LAYOUT = Layout(
         "section": ["Section", "Section Title", "Section Name", "Category", "Group"],
         "text": ["Question", "Question Text", "Checklist Item", "Description"],
         "type": ["Type", "Question Type", "Answer Type", "Response Type"],
-        "required": ["Required", "Is Required", "Mandatory"],
+        "required": ["Required", "Required (Y/N)", "Required (Yes/No)", "Is Required", "Mandatory"],
         "reference_image_ids": ["Reference Image", "Reference Images", "Image", "Images"],
     },
     required_fields=["text"],
@@ -32,7 +32,8 @@ BOOLEANS_BY_KEYWORD = {
     **dict.fromkeys(["yes", "y", "true", "1", "required", "mandatory"], True),
     **dict.fromkeys(["no", "n", "false", "0", "optional"], False),
 }
-CHECK_MARKS = {"x", "X", "✓", "✔"}
+# Beside check marks, an x means the opposite, so a column can use only one of these sets.
+CHECK_MARK_SETS = ({"x", "X"}, {"✓", "✔"})
 
 ValueT = TypeVar("ValueT")
 
@@ -89,11 +90,11 @@ class QuestionParser:
         )
 
     def parse_required(self, row: Row) -> bool:
-        if not self.required_texts or row.get_text("required") in CHECK_MARKS:
+        if not self.required_texts:
             return True
         # Only in a column of check marks does an empty cell have a clear meaning.
-        if self.required_texts <= CHECK_MARKS:
-            return False
+        if any(self.required_texts <= check_marks for check_marks in CHECK_MARK_SETS):
+            return bool(row.get_text("required"))
         return parse_keyword(row, "required", BOOLEANS_BY_KEYWORD, "Yes or No")
 
     def load_images(self, row: Row) -> list[str]:

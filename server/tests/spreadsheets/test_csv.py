@@ -58,3 +58,26 @@ def test_unquoted_delimiter_is_rejected_instead_of_shifting_columns(tmp_path):
 
     with pytest.raises(SpreadsheetError, match="row 2 has 5 columns, but the header has 4"):
         read_equipment(path)
+
+
+@pytest.mark.parametrize(
+    ("location", "expected"),
+    [("1.00E+15", "scientific notation"), ("2,00E+01", "scientific notation"), ("12-Mar", "date")],
+)
+def test_value_that_excel_converted_is_rejected(tmp_path, location, expected):
+    path = write_csv(tmp_path, "Tag;Type;Location", f"VAV-1;VAV;{location}")
+
+    with pytest.raises(SpreadsheetError, match=rf"row 2, column C \(Location\): .*{expected}"):
+        read_equipment(path)
+
+
+@pytest.mark.parametrize("tag", ["1E15", "3-12", "DEC-01"])
+def test_unconverted_tag_is_kept(tmp_path, tag):
+    assert read_equipment(write_csv(tmp_path, "Tag,Type", f"{tag},Fan")) == [(tag, "", "Fan", "")]
+
+
+def test_large_file_with_a_cell_that_ends_in_a_line_break_is_read(tmp_path):
+    rows = [f"P-{index},{'Hot water pump ' * 10},Pump,Roof" for index in range(1000)]
+    path = write_csv(tmp_path, HEADER, 'B-1,"Boiler\n",Boiler,Roof', *rows)
+
+    assert len(read_equipment(path)) == 1001

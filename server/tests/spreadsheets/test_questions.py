@@ -48,6 +48,13 @@ def test_merged_section_cells_group_rows(tmp_path):
     assert read_outline(save_workbook(tmp_path, workbook)) == EXPECTED_OUTLINE
 
 
+def test_question_merged_over_two_rows_is_read_once(tmp_path):
+    workbook = build_workbook(Template=[["Question"], ["Level?"], [""], ["Clean?"]])
+    workbook.active.merge_cells("A2:A3")
+
+    assert read_outline(save_workbook(tmp_path, workbook)) == [("General", ["Level?", "Clean?"])]
+
+
 def test_recurring_section_keeps_row_order(tmp_path):
     path = write_csv(tmp_path, "Section,Question", "On,Runs?", "Off,Stops?", "On,Restarts?")
 
@@ -99,6 +106,20 @@ def test_required_spellings_are_accepted(tmp_path, texts):
     path = write_csv(tmp_path, "Question,Required?", *(f"Level?,{text}" for text in texts))
 
     assert [question.required for question in read_questions(path)] == [True, False]
+
+
+def test_cross_beside_check_marks_is_not_read_as_required(tmp_path):
+    path = write_csv(tmp_path, "Question,Required", "Level?,✓", "Clean?,X")
+
+    with pytest.raises(SpreadsheetError, match='expected Yes or No, found "X"'):
+        read_sections(path)
+
+
+@pytest.mark.parametrize("title", ["Required (Y/N)", "Required? (Yes/No)"])
+def test_required_title_with_its_options_is_recognized(tmp_path, title):
+    [question] = read_questions(write_csv(tmp_path, f"Question,{title}", "Level?,N"))
+
+    assert question.required is False
 
 
 def test_semicolons_separate_reference_images(tmp_path):

@@ -27,6 +27,15 @@ def test_numeric_tag_reads_as_displayed(tmp_path, value, number_format, expected
     assert read_equipment(save_workbook(tmp_path, workbook)) == [(expected, "", "Pump", "")]
 
 
+@pytest.mark.parametrize("number_format", ["0.00E+00", "0%", "# ?/?", '"VAV-"000', r"0\-00"])
+def test_number_displayed_as_other_text_is_rejected(tmp_path, number_format):
+    workbook = build_equipment_workbook([20, "", "Pump"])
+    workbook.active["A2"].number_format = number_format
+
+    with pytest.raises(SpreadsheetError, match="contains a number in the format"):
+        read_equipment(save_workbook(tmp_path, workbook))
+
+
 def test_integer_stored_as_float_has_no_fraction(tmp_path):
     path = save_workbook(tmp_path, build_equipment_workbook([101, "", "Pump"]))
     replace_sheet_xml(path, "<v>101</v>", "<v>101.0</v>")
