@@ -7,12 +7,14 @@ from pathlib import Path
 
 from werkzeug.utils import secure_filename
 
+from bluetag.checklists.models import Answer
 from bluetag.checklists.results import ChecklistResult, QuestionResult
 from bluetag.media.models import Photo
 from bluetag.media.storage import get_photo_path
 from bluetag.projects.models import Project
 from bluetag.spreadsheets.sheet_writer import (
     EXCEL_MAX_LINK_COUNT,
+    ExportValue,
     FileLink,
     SheetWriter,
     create_workbook,
@@ -51,6 +53,7 @@ ANSWER_COLUMNS = QUESTION_COLUMNS | {
     "Received at": 20,
     "Note by": 20,
     "Note captured at": 20,
+    "Note received at": 20,
     "Checklist status": 12,
     "Checklist ID": 40,
 }
@@ -65,6 +68,8 @@ PHOTO_COLUMNS = QUESTION_COLUMNS | {
 STATUS_LABELS = {"open": "Open", "submitted_recorded": "Submitted"}
 KIND_LABELS = {"checklist": "Checklist", "functional_test": "Functional test"}
 CHOICE_LABELS = {"yes": "Yes", "no": "No", "na": "N/A"}
+# The author, capture time and received time of a value or note that is absent or cleared.
+EMPTY_ATTRIBUTION = (None, None, None)
 
 
 def describe_question(result: ChecklistResult, item: QuestionResult) -> tuple[str, ...]:
@@ -130,17 +135,25 @@ class ResultsWriter:
             CHOICE_LABELS[answer.value] if is_choice and answer.value else answer.value,
             answer.note,
             len(item.photos),
-            self.get_user_name(answer.answered_by),
-            answer.captured_at,
-            answer.received_at,
-            self.get_user_name(answer.note_author_id),
-            answer.note_captured_at,
+            *self.get_value_attribution(answer),
+            *self.get_note_attribution(answer),
             STATUS_LABELS[result.checklist.status],
             result.checklist.id,
         )
         self.answers.append_row(*values)
         if item.is_answered_no:
             self.no_answers.append_row(*values)
+
+    def get_value_attribution(self, answer: Answer) -> tuple[ExportValue, ...]:
+        if not answer.value:
+            return EMPTY_ATTRIBUTION
+        return self.get_user_name(answer.answered_by), answer.captured_at, answer.received_at
+
+    def get_note_attribution(self, answer: Answer) -> tuple[ExportValue, ...]:
+        if not answer.note:
+            return EMPTY_ATTRIBUTION
+        author_name = self.get_user_name(answer.note_author_id)
+        return author_name, answer.note_captured_at, answer.note_received_at
 
     def write_photos(self, result: ChecklistResult, item: QuestionResult) -> None:
         for photo in item.photos:

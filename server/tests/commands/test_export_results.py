@@ -101,6 +101,22 @@ def test_value_and_note_keep_their_own_authors(export_sheet, member, teammate):
     assert (row["Note"], row["Note by"]) == ("Not delivered", "Sam Whitfield")
 
 
+def test_note_has_its_own_received_time(export_sheet, member):
+    create_answer(member, "Not delivered", field="note")
+
+    [row] = export_sheet("Answers")
+
+    assert row["Note received at"] > row["Note captured at"]
+
+
+def test_cleared_value_has_no_author(export_sheet, member):
+    create_answer(member, "Not delivered", field="note")
+    create_answer(member, "yes", "09:00")
+    create_answer(member, None, "10:00")
+
+    assert export_sheet("Answers")[0]["Answered by"] is None
+
+
 def test_removed_member_is_still_named(export_sheet, integration_client, member):
     create_answer(member)
     remove_member(integration_client, "dana@example.com")
