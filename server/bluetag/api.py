@@ -11,7 +11,12 @@ from spectree.plugins.flask_plugin import FlaskPlugin
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from bluetag.errors import ApiError
-from bluetag.schemas import IDENTIFIER_PATTERN, ErrorResponse, format_validation_error
+from bluetag.schemas import (
+    IDENTIFIER_PATTERN,
+    IDENTIFIER_RULE,
+    ErrorResponse,
+    format_validation_error,
+)
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -26,7 +31,7 @@ def parse_input(model: type[ModelT], data: object) -> ModelT:
 def validate_path_identifiers() -> None:
     for name, value in (request.view_args or {}).items():
         if name.endswith("_id") and not re.fullmatch(IDENTIFIER_PATTERN, value):
-            raise ApiError("invalid_request", f"{name} must be 1 to 64 letters, digits, - or _")
+            raise ApiError("invalid_request", f"{name} {IDENTIFIER_RULE}")
 
 
 def require_json_body() -> None:

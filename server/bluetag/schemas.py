@@ -19,6 +19,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 IDENTIFIER_PATTERN = r"^[A-Za-z0-9_-]{1,64}$"
+IDENTIFIER_RULE = "must be 1 to 64 letters, digits, - or _"
 MAX_LABEL_LENGTH = 500
 MAX_REPORTED_ERROR_COUNT = 5
 MAX_REASON_LENGTH = 1000

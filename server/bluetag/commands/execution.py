@@ -4,7 +4,7 @@ from typing import Any
 
 import click
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from bluetag.database import db
 from bluetag.errors import ApiError
@@ -26,6 +26,12 @@ class ServiceCommand(click.Command):
             raise click.ClickException(format_validation_error(error)) from error
         except OperationalError as error:
             raise click.ClickException(f"database error: {error.orig}") from error
+        except ProgrammingError as error:
+            cause = str(error.orig).splitlines()[0]
+            raise click.ClickException(
+                f"database error: {cause}; "
+                "if the schema is missing or outdated, run flask --app bluetag db upgrade"
+            ) from error
 
 
 def print_columns(header: Header) -> None:

@@ -16,7 +16,7 @@ def test_invalid_project_id_is_rejected(run_command):
     result = run_command("create-project", "east wing", "--name", "Clinic")
 
     assert result.exit_code == 2
-    assert "Invalid value for 'PROJECT_ID'" in result.stderr
+    assert "'PROJECT_ID': must be 1 to 64 letters, digits, - or _" in result.stderr
 
 
 def test_repeated_invite_mails_once(run_command, project, mailbox):
@@ -50,7 +50,7 @@ def test_invalid_email_is_rejected(run_command, project):
     result = run_command("invite-member", "project-1", "dana")
 
     assert result.exit_code == 2
-    assert "Invalid value for 'EMAIL'" in result.stderr
+    assert "Invalid value for 'EMAIL': An email address must have an @-sign." in result.stderr
 
 
 def test_remove_member_ends_membership(run_command, get_results, member):
