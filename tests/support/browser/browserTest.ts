@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { DEMO_PROJECTS } from '@/dev/demo';
 import { type FaultProxy, type Stack, startTemporaryStack } from '@/dev/stack';
+import type { Account } from '@/lib/api/types';
 
 import { AppDriver } from './AppDriver';
 import { createDemoCopy, type DemoCopy, RIVERSIDE_SUBSET, seedDemoTemplates } from './demoCopy';
@@ -27,7 +28,8 @@ interface TestFixtures {
   signedOutApp: AppDriver;
   /** The demo contractor's device, synced and on Projects. */
   app: AppDriver;
-  /** The demo teammate's synced device, which runs lib/ without a user interface. */
+  /** Signs in on another device, which runs lib/ without a user interface. */
+  createSyncedSession: (user: Account) => Promise<StackSession>;
   teammate: StackSession;
 }
 
@@ -81,11 +83,18 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerOptions & 
     await provide(signedOutApp);
   },
 
-  async teammate({ stack, demo }, provide) {
-    const device = createStackDevice(stack, { apiUrl: stack.apiUrl });
-    const session = await device.signIn(demo.teammate.email);
-    await syncUntilIdle(session);
-    await provide(session);
-    await device.dispose();
+  async createSyncedSession({ stack }, provide) {
+    await using cleanup = new AsyncDisposableStack();
+    await provide(async ({ email }) => {
+      const device = createStackDevice(stack, { apiUrl: stack.apiUrl });
+      cleanup.defer(device.dispose);
+      const session = await device.signIn(email);
+      await syncUntilIdle(session);
+      return session;
+    });
+  },
+
+  async teammate({ demo, createSyncedSession }, provide) {
+    await provide(await createSyncedSession(demo.teammate));
   },
 });
