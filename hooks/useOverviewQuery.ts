@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/contexts/SessionContext';
 import type { UserContext } from '@/lib/session/UserContext';
@@ -20,5 +20,8 @@ export function useOverviewQuery<Data>(
     queryKey: getOverviewKey(session, 'focused', ...keyParts),
     queryFn: () => loadData(session),
     subscribed: isFocused,
+    // The cache evicts an unsubscribed query after five minutes. Without its data, a covered screen
+    // would unmount its list and lose the scroll offset.
+    placeholderData: keepPreviousData,
   }).data;
 }
