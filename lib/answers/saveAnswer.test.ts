@@ -206,6 +206,14 @@ describe('a locked checklist', () => {
     await expect(saveTextDraft(session, NOTE_DRAFT)).rejects.toThrow(ChecklistLockedError);
   });
 
+  test('rejects a text draft after a pull removed the checklist', async () => {
+    const { server, session } = await createSyncedSession();
+    server.updateRecord('checklists', CHECKLIST_ID, { deleted: true });
+    await session.sync.syncNow();
+
+    await expect(saveTextDraft(session, NOTE_DRAFT)).rejects.toThrow(ChecklistLockedError);
+  });
+
   test("queues a text draft that a teammate's submit interrupted", async () => {
     const { server, session } = await createSyncedSession();
     server.recordSubmit();

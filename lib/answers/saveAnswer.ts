@@ -5,7 +5,7 @@ import {
   getChecklistLock,
 } from '@/lib/checklists/checklistLock';
 import { refreshChecklistProgress } from '@/lib/checklists/progress';
-import { type Queryable, queryOne } from '@/lib/database/Database';
+import type { Queryable } from '@/lib/database/Database';
 import type { UserContext } from '@/lib/session/UserContext';
 
 import { type Choice, normalizeText, validateContent } from './answerContent';
@@ -92,12 +92,13 @@ async function writeEdit(
   edit: AnswerEdit,
 ): Promise<AnswerState[]> {
   const content = normalizeText(edit.content);
-  const question = await queryOne<Pick<QuestionRecord, 'type'>>(
-    transaction,
+  const [question] = await transaction.query<Pick<QuestionRecord, 'type'>>(
     `SELECT type FROM checklists JOIN questions USING (templateId, templateVersion)
      WHERE checklists.id = ? AND questions.id = ?`,
     [edit.checklistId, edit.questionId],
   );
+  // A pull can remove the checklist while one of its text drafts is unsaved.
+  if (!question) throw new ChecklistLockedError(edit.checklistId, 'deleted');
   validateContent(question.type, edit.field, content);
 
   const state = await loadAnswerState(transaction, edit);
