@@ -46,6 +46,8 @@ export function DraftField({
 
   function handleChangeText(newText: string): void {
     setText(newText);
+    // The typed text supersedes this revision, which must not replace it after the blur.
+    setDisplayedRevisionId(revision?.id);
     draftStore.setContent(draftKey, newText);
   }
 
