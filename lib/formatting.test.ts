@@ -1,6 +1,6 @@
 import { formatBytes, formatShortTime } from './formatting';
 
-const CURRENT_TIME = new Date('2027-01-09T14:00:00');
+const CURRENT_DATE = '2027-01-09';
 
 test.each([
   ['2027-01-09T09:41:00', '9:41\u00A0AM'],
@@ -8,7 +8,7 @@ test.each([
   ['2027-01-05T09:41:00', 'Jan 5'],
   ['2026-12-30T09:41:00', 'Dec 30, 2026'],
 ])('formats %s as %s', (time, expected) => {
-  expect(formatShortTime(time, CURRENT_TIME)).toBe(expected);
+  expect(formatShortTime(time, CURRENT_DATE)).toBe(expected);
 });
 
 test.each([

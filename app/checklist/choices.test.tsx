@@ -58,6 +58,19 @@ describe('selecting a choice', () => {
 });
 
 describe('attribution', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('a time becomes "yesterday" when the app returns on the next day', async () => {
+    const server = createServerWithAnswers({});
+    server.addAnswer({ questionId: 'doors', content: 'yes', capturedAt: CAPTURED_AT });
+    const app = await renderChecklist({ server, isOnline: false });
+    jest.useFakeTimers({ now: dayjs().add(1, 'day').toDate(), advanceTimers: true });
+
+    await app.setAppState('active');
+
+    expect(screen.getByText('Ben Ruiz, yesterday · Synced')).toBeVisible();
+  });
+
   test('an offline answer is saved on this phone, and synced after a reconnect', async () => {
     const app = await renderChecklist({ isOnline: false });
     app.device.setTime(CAPTURED_AT);

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { SYNC_FAILURE_MESSAGES } from '@/components/syncFailureMessages';
 import { IconText } from '@/components/ui/IconText';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatShortTime } from '@/lib/formatting';
 import type { SyncState } from '@/lib/sync/SyncState';
 import { selectSyncCounts, selectSyncState } from '@/store/syncStatusSlice';
@@ -16,6 +17,7 @@ function getCause({ isOnline, isSyncing, failure }: SyncState): string | null {
 
 /** Gives the age of the data while the device is offline or the last sync failed. */
 export function StaleDataLine(): ReactElement | null {
+  const currentDate = useCurrentDate();
   const state = useSelector(selectSyncState);
   const { lastSyncAt } = useSelector(selectSyncCounts);
   const cause = getCause(state);
@@ -24,7 +26,9 @@ export function StaleDataLine(): ReactElement | null {
 
   return (
     <IconText icon={state.isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}>
-      {lastSyncAt ? `${cause} Showing your sync from ${formatShortTime(lastSyncAt)}.` : cause}
+      {lastSyncAt
+        ? `${cause} Showing your sync from ${formatShortTime(lastSyncAt, currentDate)}.`
+        : cause}
     </IconText>
   );
 }

@@ -13,6 +13,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { CHOICES } from '@/lib/answers/answerContent';
 import type { SubmitReceipt } from '@/lib/checklists/getSubmitReceipt';
 import { formatShortTime } from '@/lib/formatting';
@@ -26,6 +27,7 @@ interface ReceiptDetailsProps {
 }
 
 export function ReceiptDetails({ receipt }: ReceiptDetailsProps): ReactElement {
+  const currentDate = useCurrentDate();
   const { checklist, review, nextChecklist } = receipt;
   const { user } = useSession();
   const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
@@ -49,7 +51,10 @@ export function ReceiptDetails({ receipt }: ReceiptDetailsProps): ReactElement {
       <RowGroup>
         <DetailRow label="Signed by" value={user.displayName} />
         {checklist.submittedAtLocal !== null && (
-          <DetailRow label="Time" value={formatShortTime(checklist.submittedAtLocal)} />
+          <DetailRow
+            label="Time"
+            value={formatShortTime(checklist.submittedAtLocal, currentDate)}
+          />
         )}
         {choiceSummary !== '' && <DetailRow label="Answers" value={choiceSummary} />}
         {review.photoCount > 0 && <DetailRow label="Photos" value={String(review.photoCount)} />}

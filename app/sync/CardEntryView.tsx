@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { QuestionTitle } from '@/components/QuestionTitle';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatCount, formatDateTime, formatShortTime } from '@/lib/formatting';
 
 import { AnswerComparison } from './AnswerComparison';
@@ -15,13 +16,15 @@ interface CardEntryViewProps {
 }
 
 export function CardEntryView({ entry }: CardEntryViewProps): ReactElement {
+  const currentDate = useCurrentDate();
+
   if (entry.kind === 'submit') {
     const changeCount = entry.changedAnswers.length;
     return (
       <View>
         <Text variant="question">Your sign-off was not recorded</Text>
         <Text variant="secondary">
-          {`You signed ${formatDateTime(entry.submittedAtLocal)}.`}
+          {`You signed ${formatDateTime(entry.submittedAtLocal, currentDate)}.`}
           {changeCount > 0 && ` ${formatCount(changeCount, 'answer')} changed:`}
         </Text>
       </View>
@@ -36,7 +39,7 @@ export function CardEntryView({ entry }: CardEntryViewProps): ReactElement {
           question={entry.question}
           field={entry.field}
           localLabel="You"
-          localDetail={formatShortTime(entry.capturedAt)}
+          localDetail={formatShortTime(entry.capturedAt, currentDate)}
           localContent={entry.content}
           serverRevision={entry.serverRevision}
         />

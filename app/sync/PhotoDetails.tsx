@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatDateTime } from '@/lib/formatting';
 import type { RejectedPhoto } from '@/lib/outbox/listAttentionGroups';
 
@@ -19,6 +20,8 @@ interface PhotoDetailsProps {
 }
 
 export function PhotoDetails({ item: { kind, photo } }: PhotoDetailsProps): ReactElement {
+  const currentDate = useCurrentDate();
+
   return (
     <View style={styles.row}>
       <ViewablePhoto photo={photo} />
@@ -30,7 +33,7 @@ export function PhotoDetails({ item: { kind, photo } }: PhotoDetailsProps): Reac
       ) : (
         <View style={styles.text}>
           <Text variant="bodyStrong">{REJECTION_LABELS[kind]}</Text>
-          <Text variant="secondary">{`Taken ${formatDateTime(photo.capturedAt)}`}</Text>
+          <Text variant="secondary">{`Taken ${formatDateTime(photo.capturedAt, currentDate)}`}</Text>
         </View>
       )}
     </View>

@@ -7,6 +7,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { useAppTheme } from '@/components/ui/useAppTheme';
 import { BORDER_WIDTHS, RADII, TONES } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatDateTime } from '@/lib/formatting';
 import type { Photo } from '@/lib/photos/photoRows';
 
@@ -25,6 +26,7 @@ interface PhotoThumbnailProps {
 }
 
 export function PhotoThumbnail({ photo, onPress, onLongPress }: PhotoThumbnailProps): ReactElement {
+  const currentDate = useCurrentDate();
   const { fileStore } = useServices().adapters;
   const { colors } = useAppTheme();
   const [unreadablePath, setUnreadablePath] = useState<string | null>(null);
@@ -32,7 +34,7 @@ export function PhotoThumbnail({ photo, onPress, onLongPress }: PhotoThumbnailPr
   const status = getPhotoStatus(photo);
   const badgeColors = TONES[status.tone];
   const availability = path === null ? ', not on this phone' : '';
-  const label = `Photo taken ${formatDateTime(photo.capturedAt)}, ${status.label.toLowerCase()}${availability}`;
+  const label = `Photo taken ${formatDateTime(photo.capturedAt, currentDate)}, ${status.label.toLowerCase()}${availability}`;
 
   function renderImage(): ReactElement {
     if (path === null) return <ThumbnailPlaceholder photo={photo} />;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { OpenSyncButton } from '@/components/OpenSyncButton';
 import { Banner } from '@/components/ui/Banner';
 import { useSession } from '@/contexts/SessionContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useUserName } from '@/hooks/useUserName';
 import type { Checklist } from '@/lib/checklists/getChecklist';
 import { formatDateTime } from '@/lib/formatting';
@@ -18,13 +19,14 @@ export function ChecklistLockBanner({
   checklist,
   submittedMessage,
 }: ChecklistLockBannerProps): ReactElement | null {
+  const currentDate = useCurrentDate();
   const { lock, submittedBy, submittedAtLocal, recordedAtServer } = checklist;
   const { user } = useSession();
   const signerName = useUserName(submittedBy);
   const isOwnSubmit = lock === 'submitted_pending' || submittedBy === user.id;
   const message =
     submittedMessage ??
-    appendTime(`Signed off by ${isOwnSubmit ? 'you' : signerName}`, submittedAtLocal);
+    appendTime(`Signed off by ${isOwnSubmit ? 'you' : signerName}`, submittedAtLocal, currentDate);
 
   switch (lock) {
     case null:
@@ -45,7 +47,7 @@ export function ChecklistLockBanner({
           isRaised
           tone="success"
           icon="check-decagram-outline"
-          title={appendTime('Submitted and recorded', recordedAtServer)}
+          title={appendTime('Submitted and recorded', recordedAtServer, currentDate)}
           message={message}
         />
       );
@@ -68,6 +70,6 @@ export function ChecklistLockBanner({
   }
 }
 
-function appendTime(text: string, time: string | null): string {
-  return time === null ? text : `${text} ${formatDateTime(time)}`;
+function appendTime(text: string, time: string | null, currentDate: string): string {
+  return time === null ? text : `${text} ${formatDateTime(time, currentDate)}`;
 }

@@ -133,7 +133,7 @@ test('7. an offline submit waits, then is recorded and read-only', async ({
     status: 'submitted_recorded',
     submittedBy: demo.contractor.id,
   });
-  const recordedTime = formatDateTime(checklist.recordedAtServer!);
+  const recordedTime = formatDateTime(checklist.recordedAtServer!, new Date().toISOString());
   await expect(app.getText(`Submitted and recorded ${recordedTime}`)).toBeVisible();
   await expect(getQuestion(app, '1.1')).toContainText('Yes');
   await expect(page.getByRole('radio').or(page.getByRole('textbox'))).toHaveCount(0);

@@ -4,6 +4,7 @@ import type { QuestionContent } from '@/app/checklist/listItems';
 import { formatAnswerContent } from '@/components/answerLabels';
 import { IconText } from '@/components/ui/IconText';
 import { useSession } from '@/contexts/SessionContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useUserName } from '@/hooks/useUserName';
 import { formatShortTime } from '@/lib/formatting';
 
@@ -12,6 +13,7 @@ export function ReplacedAnswerLine({
   question,
   answer,
 }: Omit<QuestionContent, 'photos'>): ReactElement | null {
+  const currentDate = useCurrentDate();
   const { user } = useSession();
   const revision = answer?.replacedRevision;
   const authorName = useUserName(revision?.answeredBy ?? null);
@@ -23,7 +25,7 @@ export function ReplacedAnswerLine({
   const author = revision.answeredBy === user.id ? 'you' : authorName;
   return (
     <IconText icon="history" variant="secondaryStrong" color="text">
-      Replaced {value} by {author}, {formatShortTime(revision.capturedAt)}
+      Replaced {value} by {author}, {formatShortTime(revision.capturedAt, currentDate)}
     </IconText>
   );
 }

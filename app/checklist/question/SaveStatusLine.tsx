@@ -5,6 +5,7 @@ import { EMPTY_LABELS } from '@/components/answerLabels';
 import type { IconName } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
 import { type ColorName, TYPOGRAPHY } from '@/constants/theme';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useUserName } from '@/hooks/useUserName';
 import { type Answer, getRevision } from '@/lib/answers/computeAnswer';
 import type { DraftKey } from '@/lib/answers/DraftStore';
@@ -42,6 +43,7 @@ export function SaveStatusLine({
   answer,
   hasSaveFailed = false,
 }: SaveStatusLineProps): ReactElement | null {
+  const currentDate = useCurrentDate();
   const { width, fontScale } = useWindowDimensions();
   const draftStatus = useDraftStatus({ questionId, field });
   const revision = answer && getRevision(answer, field);
@@ -54,7 +56,7 @@ export function SaveStatusLine({
       return { icon: 'circle-outline', label: EMPTY_LABELS[field] };
     }
     const status = SYNC_STATUSES[getFieldSyncState(answer, field)];
-    const time = formatShortTime(revision.capturedAt);
+    const time = formatShortTime(revision.capturedAt, currentDate);
     return { ...status, label: `${authorName}, ${time} · ${status.label}` };
   }
 
