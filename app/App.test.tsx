@@ -73,7 +73,7 @@ describe('an error during render', () => {
     app.camera.BarcodeScanner = () => {
       throw new TypeError('cannot render the note "Belt is frayed"');
     };
-    await app.navigate('Scanner', {});
+    await app.navigate('Scanner', { projectId: 'project-1' });
     await screen.findByText('Something went wrong');
     return app;
   }

@@ -15,7 +15,7 @@ export type RootStackParamList = {
   FirstSync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProjectDetail: { projectId: string };
-  Scanner: { projectId?: string };
+  Scanner: { projectId: string };
   Checklist: { checklistId: string; listCriteria?: ListCriteria; questionId?: string };
   SubmitConfirmation: { checklistId: string; listCriteria?: ListCriteria };
   SubmitReceipt: { checklistId: string; listCriteria?: ListCriteria };

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { ChecklistLabel } from '@/components/ChecklistLabel';
@@ -6,7 +5,6 @@ import { Badge } from '@/components/ui/Badge';
 import type { Option } from '@/components/ui/OptionRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
-import { useProjects } from '@/hooks/useProjects';
 import type { ChecklistSummary } from '@/lib/checklists/checklistSummaries';
 
 const KIND_LABELS = { checklist: 'Checklist', functional_test: 'Functional test' };
@@ -22,17 +20,13 @@ export function ChecklistChoiceSheet({
   onSelect,
   onDismiss,
 }: ChecklistChoiceSheetProps): ReactElement {
-  const projects = useProjects();
-  const projectCount = uniq(checklists.map(({ projectId }) => projectId)).length;
   const [firstChecklist] = checklists;
 
   function createOption(checklist: ChecklistSummary): Option<string> {
-    const project = projects?.find(({ id }) => id === checklist.projectId);
-    const kindLabel = KIND_LABELS[checklist.kind];
     return {
       value: checklist.id,
       label: checklist.title,
-      description: project && projectCount > 1 ? `${kindLabel} · ${project.name}` : kindLabel,
+      description: KIND_LABELS[checklist.kind],
       trailing:
         checklist.status === 'open' ? (
           <Text variant="monoSmall" color="textSecondary">
@@ -55,7 +49,7 @@ export function ChecklistChoiceSheet({
       {firstChecklist && (
         <ChecklistLabel
           tag={firstChecklist.equipmentTag}
-          title={projectCount > 1 ? `In ${projectCount} projects` : firstChecklist.equipmentName}
+          title={firstChecklist.equipmentName}
           titleVariant="secondary"
           numberOfLines={3}
         />

@@ -11,10 +11,9 @@ import type { ScanResult } from './useScanLookup';
 
 interface ScanMessageProps {
   result: ScanResult | null;
-  isLimitedToProject: boolean;
 }
 
-export function ScanMessage({ result, isLimitedToProject }: ScanMessageProps): ReactElement {
+export function ScanMessage({ result }: ScanMessageProps): ReactElement {
   if (result?.kind === 'lookup_failed') {
     return <CameraBanner title="That scan didn’t work" message="Scan the tag again." />;
   }
@@ -24,7 +23,7 @@ export function ScanMessage({ result, isLimitedToProject }: ScanMessageProps): R
       <CameraBanner
         key={result.text}
         tone="warning"
-        title={`No match in ${isLimitedToProject ? 'this project' : 'your projects'}`}
+        title="No match in this project"
         message="Try another tag. This one reads:"
       >
         <Card style={styles.scannedText}>

@@ -8,7 +8,7 @@ import { renderApp } from '@/tests/support/app/renderApp';
 import { buildChecklist, buildEquipment, buildProject } from '@/tests/support/fakeServer/records';
 
 /** In project-1, AHU-1 has two checklists and AHU-2 has one. project-2 also has an AHU-2. */
-async function renderScanner(params: object = { projectId: 'project-1' }) {
+async function renderScanner() {
   const server = createServerWithTwoTypes();
   server.addRecords({
     projects: [buildProject({ id: 'project-2', name: 'Hill School' })],
@@ -22,7 +22,7 @@ async function renderScanner(params: object = { projectId: 'project-1' }) {
     ],
   });
   const app = await renderApp({ server, isOnline: false });
-  await app.navigate('Scanner', params);
+  await app.navigate('Scanner', { projectId: 'project-1' });
   await screen.findByTestId('barcode-scanner');
   return app;
 }
@@ -63,15 +63,6 @@ describe('several matches', () => {
     await pressButton(/Safeties/);
 
     await expectOpenChecklist(app, 'functional-test-1');
-  });
-
-  test('matches in several projects are told apart by project name', async () => {
-    const app = await renderScanner({});
-    await app.camera.emitScan('AHU-2');
-
-    await pressButton(/Hill School/);
-
-    await expectOpenChecklist(app, 'school-checklist');
   });
 
   test('another code is ignored while the choice is open', async () => {

@@ -54,8 +54,8 @@ export function ScannerScreen({
         <ScreenFooter>
           <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
           <Button
-            label={projectId === undefined ? 'Browse projects' : 'Search instead'}
-            icon={projectId === undefined ? 'format-list-bulleted' : 'magnify'}
+            label="Search instead"
+            icon="magnify"
             variant="secondary"
             onPress={navigation.goBack}
             style={styles.fill}
@@ -67,7 +67,7 @@ export function ScannerScreen({
         <BarcodeScanner isTorchOn={isTorchOn} onScan={handleScan} onError={access.reportFailure} />
       )}
       <ScanFrame>
-        <ScanMessage result={result} isLimitedToProject={projectId !== undefined} />
+        <ScanMessage result={result} />
       </ScanFrame>
       {result?.kind === 'several_matches' && (
         <ChecklistChoiceSheet

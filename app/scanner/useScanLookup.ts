@@ -22,7 +22,7 @@ interface ScanLookup {
 }
 
 export function useScanLookup(
-  projectId: string | undefined,
+  projectId: string,
   onSingleMatch: (checklistId: string) => void,
 ): ScanLookup {
   const { database, device } = useSession();

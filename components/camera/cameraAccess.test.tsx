@@ -6,7 +6,7 @@ import { renderApp } from '@/tests/support/app/renderApp';
 
 describe.each([
   { routeName: 'Camera', params: DOORS_QUESTION, cameraTestId: 'viewfinder' },
-  { routeName: 'Scanner', params: {}, cameraTestId: 'barcode-scanner' },
+  { routeName: 'Scanner', params: { projectId: 'project-1' }, cameraTestId: 'barcode-scanner' },
 ])('$routeName', ({ routeName, params, cameraTestId }) => {
   async function renderWithPermission(permission) {
     const app = await renderApp();

@@ -10,19 +10,15 @@ import { foldCase } from './searchText';
 
 const URL_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 
-/**
- * Returns the checklists of the equipment whose tag or id a scanned code holds. It searches
- * `projectId`, or every listed project if that is undefined.
- */
+/** Returns the checklists of the project's equipment whose tag or id `scannedText` holds. */
 export async function findScannedChecklists(
   database: Queryable,
   scannedText: string,
-  projectId?: string,
+  projectId: string,
 ): Promise<ChecklistSummary[]> {
   const equipment = await database.query<{ id: string; tag: string }>(
-    `SELECT id, tag FROM equipment
-     WHERE projectId IN (SELECT id FROM projects WHERE id = coalesce(?, id))`,
-    [projectId ?? null],
+    'SELECT id, tag FROM equipment WHERE projectId = ?',
+    [projectId],
   );
   for (const identifier of getIdentifiers(scannedText.trim())) {
     const foldedIdentifier = foldCase(identifier);
@@ -33,7 +29,7 @@ export async function findScannedChecklists(
       return selectChecklistSummaries(
         database,
         `equipmentId IN (SELECT value FROM json_each(?))
-         ORDER BY checklists.projectId, templates.kind, templates.title`,
+         ORDER BY templates.kind, templates.title`,
         [JSON.stringify(matches.map(({ id }) => id))],
       );
     }

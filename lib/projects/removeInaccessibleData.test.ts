@@ -70,7 +70,7 @@ test('a project that is unshared before its own row was pulled leaves no checkli
   server.updateRecord('projects', 'project-1', { memberIds: [] });
   await session.sync.syncNow();
 
-  expect(await findScannedChecklists(session.database, 'AHU-1')).toEqual([]);
+  expect(await findScannedChecklists(session.database, 'AHU-1', 'project-1')).toEqual([]);
 });
 
 test('a restored checklist keeps the answers that arrive on a page before its record', async () => {
