@@ -116,7 +116,16 @@ describe('without a membership', () => {
 
     await pressButton('Check again');
 
-    expect(await screen.findByText(/^Could not check for projects/)).toBeOnTheScreen();
+    expect(await screen.findByText('Not synced. Couldn’t reach the server.')).toBeOnTheScreen();
+  });
+
+  test('Check again reports a server error', async () => {
+    const app = await renderWithoutMembership();
+    app.server.interceptRequest = () => SERVER_ERROR;
+
+    await pressButton('Check again');
+
+    expect(await screen.findByText('Not synced. The server had a problem.')).toBeOnTheScreen();
   });
 
   test('Use another email returns to Sign-in', async () => {

@@ -1,27 +1,17 @@
 import type { ReactElement } from 'react';
-import { useSelector } from 'react-redux';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useToast } from '@/components/ui/useToast';
+import { useManualSync } from '@/components/useManualSync';
 import { useSession } from '@/contexts/SessionContext';
-import { selectSyncState } from '@/store/syncStatusSlice';
 
 import { SwitchAccountButton } from './SwitchAccountButton';
 
 export function NoMembershipView(): ReactElement {
-  const { user, sync } = useSession();
-  const { isSyncing } = useSelector(selectSyncState);
-  const { showToast } = useToast();
-
-  async function handleCheckAgain(): Promise<void> {
-    await sync.syncNow();
-    if (sync.getState().failure) {
-      showToast({ tone: 'error', message: 'Could not check for projects. Check your connection.' });
-    }
-  }
+  const { user } = useSession();
+  const { startSync, isSyncing } = useManualSync();
 
   return (
     <Screen background="surface">
@@ -31,12 +21,7 @@ export function NoMembershipView(): ReactElement {
           title="No projects shared with you yet"
           message={`Ask your project team to invite ${user.email}.`}
         >
-          <Button
-            label="Check again"
-            icon="sync"
-            isLoading={isSyncing}
-            onPress={handleCheckAgain}
-          />
+          <Button label="Check again" icon="sync" isLoading={isSyncing} onPress={startSync} />
           <SwitchAccountButton />
         </EmptyState>
       </ScreenScrollView>
