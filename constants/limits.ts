@@ -10,3 +10,6 @@ export const FAILED_PHOTO_ATTEMPT_COUNT = 5;
 export const LOW_STORAGE_BYTES = 200_000_000;
 
 export const SIGN_IN_CODE_LENGTH = 8;
+
+/** A second press within this interval counts as part of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 350;

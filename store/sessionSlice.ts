@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SyncCounts } from '@/lib/sync/syncStatus';
 
-export type SessionStatus = 'opening' | 'open_failed' | 'signed_out' | 'first_sync' | 'ready';
+type SessionStatus = 'opening' | 'open_failed' | 'signed_out' | 'first_sync' | 'ready';
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -32,7 +32,6 @@ export function LocationSheet({
 
   return (
     <OptionSheet
-      isVisible
       isFullHeight
       title="Location"
       options={foldedQuery === '' ? [ALL_LOCATIONS, ...matches] : matches}

@@ -40,7 +40,6 @@ export function ChecklistChoiceSheet({
 
   return (
     <OptionSheet
-      isVisible
       title="Which one do you want?"
       options={checklists.map(createOption)}
       onSelect={onSelect}

@@ -4,14 +4,12 @@ import { delay } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useToast } from '@/components/ui/useToast';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/limits';
 import { useSession } from '@/contexts/SessionContext';
 import type { AttentionCard, CardAction } from '@/lib/outbox/attentionCards';
 import { copyToNewAnswers, dismissItems, retryItems } from '@/lib/outbox/resolveRejections';
 import { removeFailedPhoto, retryFailedPhoto } from '@/lib/photos/editPhotos';
 import type { UserSession } from '@/lib/session/UserSession';
-
-/** A card stays this long after a press, so that a double tap cannot resolve the next card too. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 const DISCARDING_ACTIONS: CardAction[] = ['keep_theirs', 'dismiss', 'remove_photo'];
 
@@ -36,7 +34,7 @@ interface CardActions {
   cancelAction: () => void;
 }
 
-/** Holds the state of the cards' actions outside the rows, which the list recycles. */
+/** Holds the state of the cards' actions outside the rows, which the list can unmount. */
 export function useCardActions(): CardActions {
   const session = useSession();
   const navigation = useNavigation();
@@ -44,6 +42,7 @@ export function useCardActions(): CardActions {
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<ActionRequest | null>(null);
   const mutation = useMutation({
     async mutationFn(request: ActionRequest) {
+      // The card stays in position, so that a double tap cannot resolve the next card too.
       await delay(DOUBLE_TAP_INTERVAL_MS);
       await applyAction(session, request);
     },

@@ -2,8 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { UiProviders } from '@/app/UiProviders';
 import { Button } from '@/components/ui/Button';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/limits';
 
-import { DOUBLE_TAP_INTERVAL_MS, GuardedFooter } from './GuardedFooter';
+import { GuardedFooter } from './GuardedFooter';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

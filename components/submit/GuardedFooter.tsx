@@ -1,8 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-
-export const DOUBLE_TAP_INTERVAL_MS = 350;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/limits';
 
 /**
  * A footer that ignores touches for DOUBLE_TAP_INTERVAL_MS after it mounts. The submit flow's main

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING, TOUCH_TARGETS } from '@/constants/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useAppTheme } from './useAppTheme';
@@ -12,7 +12,6 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
-  icon?: IconName;
   trailing?: ReactNode;
 }
 
@@ -24,12 +23,11 @@ interface OptionRowProps {
 
 export function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactElement {
   const { colors } = useAppTheme();
-  const { label, description, icon, trailing } = option;
+  const { label, description, trailing } = option;
 
   return (
     <Row
       aria-label={isSelected ? `${label}, selected` : undefined}
-      leading={icon && <Icon name={icon} />}
       trailing={isSelected ? <Icon name="check-bold" color="primary" /> : trailing}
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}

@@ -12,7 +12,6 @@ import { Text } from './Text';
 import { useAppTheme } from './useAppTheme';
 
 interface OptionSheetProps<Value> {
-  isVisible: boolean;
   /** Keeps a search field in one position while the options change. */
   isFullHeight?: boolean;
   title: string;
@@ -25,7 +24,6 @@ interface OptionSheetProps<Value> {
 }
 
 export function OptionSheet<Value>({
-  isVisible,
   isFullHeight = false,
   title,
   options,
@@ -39,7 +37,7 @@ export function OptionSheet<Value>({
 
   return (
     <Overlay
-      isVisible={isVisible}
+      isVisible
       label={title}
       onDismiss={onDismiss}
       style={[styles.overlay, { marginTop: insets.top }]}

@@ -11,7 +11,7 @@ interface ProgressBarProps {
   progress: number;
   /** The name that screen readers speak. */
   label: string;
-  color?: 'primary' | 'success' | 'warning' | 'error';
+  color?: 'primary' | 'success' | 'warning';
   variant?: 'outlined' | 'thin';
   style?: StyleProp<ViewStyle>;
 }

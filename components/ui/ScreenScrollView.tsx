@@ -9,13 +9,12 @@ import { useBottomInset } from './useBottomInset';
 /** Keeps a focused field's error line and the button after it above the keyboard. */
 const KEYBOARD_OFFSET = 2 * TOUCH_TARGETS.large + SPACING.xl;
 
-interface ScreenScrollViewProps extends ScrollViewProps {
+interface ScreenScrollViewProps extends Omit<ScrollViewProps, 'contentContainerStyle'> {
   padding?: number;
 }
 
 export function ScreenScrollView({
   padding = SPACING.lg,
-  contentContainerStyle,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
   const bottomInset = useBottomInset();
@@ -24,11 +23,7 @@ export function ScreenScrollView({
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        { padding, paddingBottom: padding + bottomInset },
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={[styles.content, { padding, paddingBottom: padding + bottomInset }]}
       {...scrollViewProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, TONES } from '@/constants/theme';
 
@@ -10,15 +10,14 @@ interface TagProps {
   tag: string;
   /** Without it, a long tag wraps: similar tags often differ only in their last characters. */
   numberOfLines?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({ tag, numberOfLines, style }: TagProps): ReactElement {
+export function Tag({ tag, numberOfLines }: TagProps): ReactElement {
   const { colors } = useAppTheme();
   const { fill, content } = TONES.inverse;
 
   return (
-    <View style={[styles.tag, { backgroundColor: colors[fill] }, style]}>
+    <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
       <Text
         variant="monoSmall"
         color={content}

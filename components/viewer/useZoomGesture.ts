@@ -17,6 +17,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/limits';
 import { MOTION_DURATION_MS, TOUCH_TARGETS } from '@/constants/theme';
 
 import {
@@ -33,8 +34,6 @@ import {
 const PRESET_SCALE = 2.5;
 /** A pinch that ends below this scale looks unzoomed, so it resets and enables paging again. */
 const MIN_ZOOMED_SCALE = 1.1;
-/** Android's system value. The library's default of 200 ms is short for a gloved hand. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 const TIMING = { duration: MOTION_DURATION_MS };
 
 interface ZoomGesture {
@@ -121,7 +120,8 @@ export function useZoomGesture(
   const doubleTap = useTapGesture({
     testID: 'image-double-tap',
     numberOfTaps: 2,
-    maxDelay: DOUBLE_TAP_TIMEOUT_MS,
+    // The library's default of 200 ms is short for a gloved hand.
+    maxDelay: DOUBLE_TAP_INTERVAL_MS,
     maxDistance: TOUCH_TARGETS.medium,
     onActivate: ({ x, y }) => {
       animateZoom(!isZoomed, { x, y });

@@ -18,7 +18,7 @@ type ContentRow = Omit<AnswerContent, 'replacedRevision'> & { replacedRevision: 
 
 type AnswerRow = Answer & AnswerKey & { id: string | null; updatedLocalAt: string | null };
 
-const CONTENT_COLUMNS: (keyof AnswerContent)[] = [
+export const CONTENT_COLUMNS: (keyof AnswerContent)[] = [
   'value',
   'answeredBy',
   'capturedAt',

@@ -6,7 +6,7 @@ import type { Device } from '@/lib/device/Device';
 import { ResponseError } from './errors';
 import { runWithTimeout } from './timeout';
 
-export interface HttpRequest {
+interface HttpRequest {
   path: string;
   token?: string;
   cancelSignal?: AbortSignal;

@@ -22,6 +22,6 @@ export type AnswerUpsertItem = Schemas['AnswerUpsertItem'];
 export type SubmittedAnswer = Schemas['SubmittedAnswer'];
 export type OutboxRequest =
   AnswerUpsertItem | Schemas['PhotoMetaItem'] | Schemas['PhotoDeleteItem'] | Schemas['SubmitItem'];
-export type OutboxRejection = Schemas['OutboxRejection'];
+type OutboxRejection = Schemas['OutboxRejection'];
 export type OutboxResult = Schemas['OutboxAcceptance'] | OutboxRejection;
 export type Rejection = Pick<OutboxRejection, 'reason'> & { code: string };

@@ -1,4 +1,4 @@
-export interface FileInfo {
+interface FileInfo {
   sizeBytes: number;
   /** Lowercase hexadecimal. */
   sha256: string;

@@ -11,7 +11,7 @@ import { NEEDS_ATTENTION_SQL } from '@/lib/sync/syncStatus';
 
 import { type OutboxItem, selectOutboxItems } from './outboxItems';
 
-export interface RejectedAnswer {
+interface RejectedAnswer {
   kind: 'answer_upsert';
   itemId: string;
   question: Question;
@@ -28,7 +28,7 @@ export interface RejectedPhoto {
   photo: Photo;
 }
 
-export interface RejectedSubmit {
+interface RejectedSubmit {
   kind: 'submit';
   itemId: string;
   submittedAtLocal: string;

@@ -1,6 +1,6 @@
 import type { Queryable } from '@/lib/database/Database';
 
-export interface ReferenceImage {
+interface ReferenceImage {
   id: string;
   /** A path for FileStore.getUri, or null if the image is not on this device. */
   localUri: string | null;

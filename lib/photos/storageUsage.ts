@@ -3,7 +3,7 @@ import type { UserContext } from '@/lib/session/UserContext';
 
 import { deleteOrphanedFiles } from './orphanedFiles';
 
-export interface StorageUsage {
+interface StorageUsage {
   /** The database, photos and reference images. */
   usedBytes: number;
   /** The photo files that freeUpSpace deletes. */

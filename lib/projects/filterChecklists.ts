@@ -20,7 +20,7 @@ export interface ChecklistGroup {
   checklists: ChecklistSummary[];
 }
 
-export interface FilteredChecklists {
+interface FilteredChecklists {
   groups: ChecklistGroup[];
   /** The search results that the status and location filters hide. */
   hiddenCount: number;

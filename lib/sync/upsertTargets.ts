@@ -1,3 +1,4 @@
+import { CONTENT_COLUMNS } from '@/lib/answers/answerRows';
 import type {
   AnswerRecord,
   ChecklistRecord,
@@ -78,18 +79,7 @@ export const CHECKLISTS: UpsertTarget<ChecklistRecord> = {
 export const ANSWERS: UpsertTarget<AnswerRecord> = {
   table: 'answers',
   keyColumns: ['checklistId', 'questionId'],
-  valueColumns: [
-    'id',
-    'value',
-    'answeredBy',
-    'capturedAt',
-    'valueRevisionId',
-    'replacedRevision',
-    'note',
-    'noteAuthorId',
-    'noteCapturedAt',
-    'noteRevisionId',
-  ],
+  valueColumns: ['id', ...CONTENT_COLUMNS],
   resetColumns: ['syncState', 'rejectReason', 'serverContent'],
 };
 
