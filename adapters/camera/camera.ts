@@ -5,7 +5,7 @@ import type { Camera, CameraPermission } from '@/contexts/DeviceAdapters';
 import { BarcodeScanner } from './BarcodeScanner';
 import { Viewfinder } from './Viewfinder';
 
-/** Android reports `denied` after a first refusal, although it will prompt again. */
+/** Android reports `denied` after a first denial, although it will prompt again. */
 function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';

@@ -20,13 +20,13 @@ export function useQuestionJump(
   { checklist, answers }: ChecklistContent,
 ): QuestionJump {
   const { events } = useSession();
-  const lastEditedQuestionId = useRef<string>(undefined);
+  const lastEditedQuestionIdRef = useRef<string>(undefined);
   const targetQuestionId = route.params.questionId;
 
   const handleAnswersSaved = useEffectEvent((event: SessionEvents['answersSaved']) => {
     if (event.checklistId !== checklist.id) return;
     const questionIds = event.answers.map((answer) => answer.questionId);
-    lastEditedQuestionId.current = questionIds.at(-1);
+    lastEditedQuestionIdRef.current = questionIds.at(-1);
     if (targetQuestionId !== undefined && questionIds.includes(targetQuestionId)) {
       navigation.setParams({ questionId: undefined });
     }
@@ -44,7 +44,7 @@ export function useQuestionJump(
   }
 
   function jumpToNextQuestion(): void {
-    const currentQuestionId = targetQuestionId ?? lastEditedQuestionId.current;
+    const currentQuestionId = targetQuestionId ?? lastEditedQuestionIdRef.current;
     const questions = listQuestions(checklist.sections);
     const nextQuestion = findNextQuestion(questions, answers, currentQuestionId);
     if (nextQuestion) jumpToQuestion(nextQuestion.id);

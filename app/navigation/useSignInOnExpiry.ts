@@ -9,12 +9,12 @@ import { navigationRef } from './navigationRef';
 /** Opens Sign-in once per expiry: after the user closes it, retries and reconnects leave it closed. */
 export function useSignInOnExpiry(): void {
   const failure = useSelector((state: RootState) => selectSyncState(state).failure);
-  const hasOpened = useRef(false);
+  const hasOpenedRef = useRef(false);
 
   useEffect(() => {
-    if (failure === null) hasOpened.current = false;
-    if (failure !== 'session_expired' || hasOpened.current) return;
-    hasOpened.current = true;
+    if (failure === null) hasOpenedRef.current = false;
+    if (failure !== 'session_expired' || hasOpenedRef.current) return;
+    hasOpenedRef.current = true;
     // Merging keeps the email of an invitation that has already opened the screen.
     navigationRef.navigate('SignIn', undefined, { merge: true });
   }, [failure]);

@@ -9,17 +9,17 @@ interface GroupExpansion {
   setExpanded: (equipmentType: string, isExpanded: boolean) => void;
 }
 
-const NO_CHOICES: ExpandedByType = new Map();
+const NO_OVERRIDES: ExpandedByType = new Map();
 
-/** Each search and filter has its own choices, so a collapsed group hides no new match. */
+/** Each search and filter has its own overrides, so a collapsed group hides no new match. */
 export function useGroupExpansion(criteria: ListCriteria): GroupExpansion {
   const criteriaKey = JSON.stringify(criteria);
-  const [choicesByCriteria, setChoicesByCriteria] = useState(new Map<string, ExpandedByType>());
-  const expandedByType = choicesByCriteria.get(criteriaKey) ?? NO_CHOICES;
+  const [overridesByCriteria, setOverridesByCriteria] = useState(new Map<string, ExpandedByType>());
+  const expandedByType = overridesByCriteria.get(criteriaKey) ?? NO_OVERRIDES;
 
   function setExpanded(equipmentType: string, isExpanded: boolean): void {
-    const choices = new Map(expandedByType).set(equipmentType, isExpanded);
-    setChoicesByCriteria(new Map(choicesByCriteria).set(criteriaKey, choices));
+    const overrides = new Map(expandedByType).set(equipmentType, isExpanded);
+    setOverridesByCriteria(new Map(overridesByCriteria).set(criteriaKey, overrides));
   }
 
   return { expandedByType, setExpanded };

@@ -32,7 +32,7 @@ export function ScanFrame({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, opacity: 0.6 },
-  // Reserves the height of a result, which would otherwise cover the frame on a small phone.
+  // Reserves the height of a result, which would otherwise cover the frame on a small screen.
   bottomScrim: { minHeight: 208 },
   frameRow: { flexDirection: 'row' },
   message: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.lg },

@@ -44,13 +44,13 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactEle
 
   function handleSubmit(): void {
     codeRequest.clearFailure();
-    if (code.length === SIGN_IN_CODE_LENGTH) verifyRequest.send(code, onSignedIn);
+    if (code.length === SIGN_IN_CODE_LENGTH) verifyRequest.sendRequest(code, onSignedIn);
     else setIsIncomplete(true);
   }
 
   function handleResend(): void {
     verifyRequest.clearFailure();
-    codeRequest.send(email, () => {
+    codeRequest.sendRequest(email, () => {
       handleChangeText('');
       showToast({ message: 'We sent a new code.' });
     });

@@ -34,7 +34,7 @@ export function EmailForm({ initialEmail, onContinue }: EmailFormProps): ReactEl
   }
 
   function handleSubmit(): void {
-    if (email) codeRequest.send(email, () => onContinue(email));
+    if (email) codeRequest.sendRequest(email, () => onContinue(email));
     else setIsMalformed(true);
   }
 

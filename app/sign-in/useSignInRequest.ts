@@ -5,16 +5,16 @@ import { useServices } from '@/contexts/ServicesContext';
 import { getSignInFailure, type SignInFailure } from '@/lib/auth/signInFailure';
 
 interface SignInRequest {
-  send: (value: string, onSuccess?: () => void) => void;
+  sendRequest: (value: string, onSuccess?: () => void) => void;
   isPending: boolean;
   /** The last request's failure, or `offline` while the device has no connection. */
   failure: SignInFailure | null;
   clearFailure: () => void;
 }
 
-export function useSignInRequest(sendRequest: (value: string) => Promise<void>): SignInRequest {
+export function useSignInRequest(mutationFn: (value: string) => Promise<void>): SignInRequest {
   const { networkMonitor } = useServices().adapters;
-  const { mutate, reset, isPending, error } = useMutation({ mutationFn: sendRequest });
+  const { mutate, reset, isPending, error } = useMutation({ mutationFn });
   const [isOnline, setIsOnline] = useState(true);
   const requestFailure = error && getSignInFailure(error);
 
@@ -29,7 +29,7 @@ export function useSignInRequest(sendRequest: (value: string) => Promise<void>):
   );
 
   return {
-    send(value, onSuccess) {
+    sendRequest(value, onSuccess) {
       if (!isPending) mutate(value, { onSuccess });
     },
     isPending,

@@ -19,7 +19,7 @@ export function useSubmit(checklistId: string, onSubmitted: () => void): SubmitC
   const { showToast, hideToast } = useToast();
   const [isSubmitting, setIsSubmitting] = useState(false);
   // A second tap can arrive before the render that disables the button.
-  const hasStarted = useRef(false);
+  const hasStartedRef = useRef(false);
 
   function handleSuccess(): void {
     playSuccessHaptic();
@@ -28,7 +28,7 @@ export function useSubmit(checklistId: string, onSubmitted: () => void): SubmitC
   }
 
   function handleError(error: unknown): void {
-    hasStarted.current = false;
+    hasStartedRef.current = false;
     setIsSubmitting(false);
     if (error instanceof SubmitBlockedError || error instanceof ChecklistLockedError) {
       showToast({ tone: 'error', message: 'Not signed off. This checklist has just changed.' });
@@ -39,8 +39,8 @@ export function useSubmit(checklistId: string, onSubmitted: () => void): SubmitC
   }
 
   async function submitAnswers(reviewedAnswers: SubmittedAnswer[]): Promise<void> {
-    if (hasStarted.current) return;
-    hasStarted.current = true;
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
     setIsSubmitting(true);
     await submitChecklist(session, checklistId, reviewedAnswers).then(handleSuccess, handleError);
   }

@@ -7,7 +7,7 @@ import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/constants/theme'
 import { MaxTextScaleContext } from './MaxTextScaleContext';
 import { useAppTheme } from './useAppTheme';
 
-/** Above this size, one word of a title is wider than a small phone. */
+/** Above this size, one word of a title is wider than a small screen. */
 const MAX_SCALED_FONT_SIZE = 40;
 
 export interface TextProps extends NativeTextProps {

@@ -13,7 +13,7 @@ interface PageMessageProps {
   children?: ReactNode;
 }
 
-/** Replaces an image. Unlike EmptyState, it fits between a viewer's bars on a small phone. */
+/** Replaces an image. Unlike EmptyState, it fits between a viewer's bars on a small screen. */
 export function PageMessage({ icon, title, message, children }: PageMessageProps): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

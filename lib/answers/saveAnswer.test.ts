@@ -168,7 +168,7 @@ describe('validation', () => {
     expect((await getAnswer(session, 'doors')).note).toBe(expected);
   });
 
-  test('refuses a note of 1,001 characters', async () => {
+  test('rejects a note of 1,001 characters', async () => {
     const { session } = await createSyncedSession();
 
     await expect(saveNote(session, 'doors', 'a'.repeat(1001))).rejects.toThrow(
@@ -176,7 +176,7 @@ describe('validation', () => {
     );
   });
 
-  test('refuses a text answer of 2,001 characters', async () => {
+  test('rejects a text answer of 2,001 characters', async () => {
     const { session } = await createSyncedSession();
 
     await expect(saveValue(session, 'amps', 'a'.repeat(2001))).rejects.toThrow(
@@ -184,7 +184,7 @@ describe('validation', () => {
     );
   });
 
-  test('refuses text as the value of a Yes/No question', async () => {
+  test('rejects text as the value of a Yes/No question', async () => {
     const { session } = await createSyncedSession();
 
     await expect(saveValue(session, 'doors', 'maybe')).rejects.toThrow(RangeError);
@@ -192,14 +192,14 @@ describe('validation', () => {
 });
 
 describe('a locked checklist', () => {
-  test('refuses an answer after a submit', async () => {
+  test('rejects an answer after a submit', async () => {
     const { session } = await createSyncedSession();
     await completeAndSubmit(session);
 
     await expect(saveValue(session, 'doors', 'no')).rejects.toThrow(ChecklistLockedError);
   });
 
-  test('refuses a text draft after a submit', async () => {
+  test('rejects a text draft after a submit', async () => {
     const { session } = await createSyncedSession();
     await completeAndSubmit(session);
 

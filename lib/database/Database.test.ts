@@ -46,7 +46,7 @@ test('a failed migration leaves the previous version intact', async () => {
   expect(rows).toEqual([{ name: 'pump' }]);
 });
 
-test('refuses a database that a later release wrote', async () => {
+test('rejects a database that a later release wrote', async () => {
   await queryWithMigrations([FIRST_MIGRATION, SECOND_MIGRATION], 'SELECT 1');
 
   await expect(queryWithMigrations([FIRST_MIGRATION], 'SELECT 1')).rejects.toThrow(

@@ -13,7 +13,7 @@ export interface PendingChanges {
   /** Added and deleted photos. */
   photoCount: number;
   hasSubmit: boolean;
-  /** The server failed on one item, which holds up the checklist's later items. */
+  /** The server failed on one item, which blocks the checklist's later items. */
   hasServerError: boolean;
   uploads: { photo: Photo; question: Question }[];
 }

@@ -54,7 +54,7 @@ test('a failed save leaves only the capture', async () => {
   expect(listFiles(device.cacheDirectory)).toHaveLength(1);
 });
 
-test('an eleventh photo on a question is refused', async () => {
+test('an eleventh photo on a question is rejected', async () => {
   const { session } = await createSyncedSession();
   await Promise.all(range(10).map(() => attachPhoto(session, 'doors')));
 

@@ -119,7 +119,7 @@ describe('a second user', () => {
 });
 
 describe('sign-out', () => {
-  test('is refused while a change is unsynced', async () => {
+  test('is rejected while a change is unsynced', async () => {
     const { session, sessionManager } = await createSyncedSession();
     await saveValue(session, 'doors', 'yes');
 

@@ -5,7 +5,7 @@ import { reportError } from '@/lib/device/reportError';
 export type SyncFailure = 'network' | 'server' | 'session_expired' | 'device';
 
 export interface SyncState {
-  /** The network monitor's opinion. It is displayed, and never prevents a request. */
+  /** The network monitor's last result. It is displayed, and never prevents a request. */
   isOnline: boolean;
   isSyncing: boolean;
   /** Why the last finished sync failed. */

@@ -39,7 +39,7 @@ async function storeAcceptedAnswer(transaction: Queryable, item: AnswerItem): Pr
   await storeAnswers(transaction, [{ ...state, serverContent }]);
 }
 
-/** The server removes uploads whose metadata stays away too long. False for a deleted photo. */
+/** The server expires uploads that have no metadata. Returns false for a deleted photo. */
 async function requeueUpload(transaction: Queryable, photoId: string): Promise<boolean> {
   const rows = await transaction.query(
     `UPDATE photos SET uploadState = 'queued', attempts = attempts + 1

@@ -23,7 +23,7 @@ export async function downloadReferenceImages(context: UserContext): Promise<boo
   const results: DownloadResult[] = [];
   for (const batch of chunk(images, MAX_CONCURRENT_DOWNLOADS)) {
     results.push(...(await Promise.all(batch.map((image) => downloadImage(context, image)))));
-    // Waiting out one timeout per image would hold up the next push.
+    // One timeout per image would delay the next push.
     if (results.includes('timeout')) break;
   }
   return results.every((result) => result === 'done');
