@@ -32,12 +32,21 @@ describe('capture', () => {
     expect(capturePhoto).toHaveBeenCalledTimes(1);
   });
 
-  test('a failed capture is shown, and the shutter works again', async () => {
+  async function renderFailedCapture() {
     const app = await renderCamera();
     jest.spyOn(app.camera, 'capturePhoto').mockRejectedValueOnce(new Error('camera is busy'));
-
     await takePhoto();
-    await screen.findByText('No photo was taken');
+  }
+
+  test('a failed capture is shown', async () => {
+    await renderFailedCapture();
+
+    expect(await screen.findByText('No photo was taken')).toBeOnTheScreen();
+  });
+
+  test('the shutter works again after a failed capture', async () => {
+    await renderFailedCapture();
+
     await takePhoto();
 
     expect(await screen.findByRole('button', { name: 'Keep' })).toBeOnTheScreen();

@@ -71,12 +71,22 @@ describe('attribution', () => {
     expect(screen.getByText('Ben Ruiz, yesterday · Synced')).toBeVisible();
   });
 
-  test('an offline answer is saved on this phone, and synced after a reconnect', async () => {
+  async function renderOfflineAnswer() {
     const app = await renderChecklist({ isOnline: false });
     app.device.setTime(CAPTURED_AT);
-
     await selectChoice('1.1', 'Yes');
+    return app;
+  }
+
+  test('an offline answer shows as saved on the device', async () => {
+    await renderOfflineAnswer();
+
     expect(screen.getByText('You, 9:40 AM · Saved on this phone')).toBeVisible();
+  });
+
+  test('an offline answer shows as synced after a reconnect', async () => {
+    const app = await renderOfflineAnswer();
+
     await app.setOnline(true);
 
     expect(await screen.findByText('You, 9:40 AM · Synced')).toBeVisible();
@@ -139,15 +149,25 @@ describe('clearing a choice', () => {
 });
 
 describe('with a full disk', () => {
-  test('a tap shows an error, selects nothing and leaves no partial rows', async () => {
+  async function renderFailedSave() {
     const app = await renderChecklist({ isOnline: false });
-    await fillDisk(app);
-
+    const freeSpace = await fillDisk(app);
     await app.user.press(getChoice('1.1', 'Yes'));
+    await screen.findByText('Not saved');
+    return { app, freeSpace };
+  }
 
-    expect(await withinQuestion('1.1').findByText('Not saved')).toBeVisible();
+  test('a tap shows an error instead of selecting its button', async () => {
+    await renderFailedSave();
+
+    expect(withinQuestion('1.1').getByText('Not saved')).toBeVisible();
     expect(screen.getByText(/This phone may be out of space/)).toBeOnTheScreen();
     expect(getChoice('1.1', 'Yes')).not.toBeChecked();
+  });
+
+  test('a tap leaves no partial rows', async () => {
+    const { app } = await renderFailedSave();
+
     expect(await listOutboxItems(app)).toEqual([]);
     expect(
       await app.runWithSession(({ database }) => database.query('SELECT * FROM answers')),
@@ -155,10 +175,7 @@ describe('with a full disk', () => {
   });
 
   test('the error ends when another edit answers the question', async () => {
-    const app = await renderChecklist({ isOnline: false });
-    const freeSpace = await fillDisk(app);
-    await app.user.press(getChoice('1.1', 'Yes'));
-    await screen.findByText('Not saved');
+    const { freeSpace } = await renderFailedSave();
     await freeSpace();
 
     await pressButton('Mark the rest N/A in Casing');
@@ -167,10 +184,7 @@ describe('with a full disk', () => {
   });
 
   test('the same tap works once there is space', async () => {
-    const app = await renderChecklist({ isOnline: false });
-    const freeSpace = await fillDisk(app);
-    await app.user.press(getChoice('1.1', 'Yes'));
-    await screen.findByText('Not saved');
+    const { freeSpace } = await renderFailedSave();
     await freeSpace();
 
     await selectChoice('1.1', 'Yes');

@@ -99,12 +99,22 @@ describe.each(REMOVALS)('when $cause', ({ removeChecklist, rejection, expectedTi
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  test('an open checklist without changes says so and leads to Projects', async () => {
+  async function renderRemovedChecklist() {
     const app = await renderChecklist();
     removeChecklist(app.server);
-
     await app.syncNow();
+    return app;
+  }
+
+  test('an open checklist without changes is replaced by a notice', async () => {
+    await renderRemovedChecklist();
+
     expect(await screen.findByText('This checklist is no longer available')).toBeVisible();
+  });
+
+  test('the notice leads to Projects', async () => {
+    const app = await renderRemovedChecklist();
+
     await pressButton('Back to projects');
 
     expect(app.getCurrentRoute().name).toBe('Projects');

@@ -113,11 +113,22 @@ describe('a photo whose file is not on the device', () => {
     expect(app.server.requests.filter(({ path }) => path === `/photos/${photoId}`)).toHaveLength(1);
   });
 
-  test('it is not available offline, and appears after a reconnect', async () => {
+  async function renderOfflineViewer() {
     const app = await renderApp();
     const photoId = await addRemotePhoto(app);
     await app.setOnline(false);
     await openViewer(app, photoId);
+    return app;
+  }
+
+  test('it is not available offline', async () => {
+    await renderOfflineViewer();
+
+    expect(await screen.findByText('Image not available offline')).toBeOnTheScreen();
+  });
+
+  test('it appears after a reconnect', async () => {
+    const app = await renderOfflineViewer();
     await screen.findByText('Image not available offline');
 
     await app.setOnline(true);

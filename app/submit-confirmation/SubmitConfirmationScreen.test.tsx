@@ -112,13 +112,20 @@ describe('ready', () => {
     expect(app.getCurrentRoute().name).toBe('Checklist');
   });
 
-  test('a full disk shows an error, and the submit works once there is space', async () => {
-    const app = await renderConfirmation();
-    const freeSpace = await fillDisk(app);
+  test('a full disk shows an error', async () => {
+    await fillDisk(await renderConfirmation());
 
     await pressGuardedButton(SUBMIT_LABEL);
+
     expect(await screen.findByText(/Not signed off/)).toBeOnTheScreen();
+  });
+
+  test('a submit that failed on a full disk works once there is space', async () => {
+    const freeSpace = await fillDisk(await renderConfirmation());
+    await pressGuardedButton(SUBMIT_LABEL);
+    await screen.findByText(/Not signed off/);
     await freeSpace();
+
     await pressGuardedButton(SUBMIT_LABEL);
 
     expect(await screen.findByRole('heading', { name: 'Signed off' })).toBeVisible();

@@ -98,7 +98,7 @@ test('20 answers tapped while a failing page is being applied are all stored', a
   expect(await listOutboxItems(session)).toHaveLength(20);
 });
 
-test("a pulled value does not replace a pending one, and the teammate's note shows", async () => {
+test('a pull updates only the field that has no pending edit', async () => {
   const { server, session } = await createSyncedSession();
   await saveValue(session, 'doors', 'no');
   server.addAnswer({ questionId: 'doors', content: 'yes' });
