@@ -5,6 +5,7 @@ import textwrap
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime, tzinfo
+from functools import lru_cache
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
@@ -43,15 +44,20 @@ def create_workbook() -> Workbook:
     return workbook
 
 
+# Tags, titles and questions repeat on many rows.
+@lru_cache(maxsize=10_000)
+def count_wrapped_lines(text: str, column_width: int) -> int:
+    # A width counts digits, and capital letters are wider.
+    line_length = int(column_width * 0.9)
+    return sum(len(textwrap.wrap(line, line_length)) or 1 for line in text.splitlines())
+
+
 def estimate_row_height(values: Iterable[ExportValue], widths: Iterable[int]) -> int:
     """Fit wrapped text, since not every spreadsheet program does so when it opens a file."""
     line_count = 1
     for value, width in zip(values, widths, strict=True):
         if isinstance(value, str):
-            # A width counts digits, and capital letters are wider.
-            line_length = int(width * 0.9)
-            lines = [textwrap.wrap(line, line_length) or [""] for line in value.splitlines()]
-            line_count = max(line_count, sum(map(len, lines)))
+            line_count = max(line_count, count_wrapped_lines(value, width))
     return min(line_count * LINE_HEIGHT_POINTS, EXCEL_MAX_ROW_HEIGHT_POINTS)
 
 
