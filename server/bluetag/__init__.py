@@ -17,6 +17,7 @@ from bluetag.error_handlers import register_error_handlers
 from bluetag.events import create_event_publisher
 from bluetag.jobs import create_celery_app
 from bluetag.logs import configure_logging
+from bluetag.request_bodies import discard_unread_body
 from bluetag.routing import register_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -28,6 +29,7 @@ def create_base_app(settings: Settings | None = None) -> Flask:
     app.config.update(build_flask_config(settings or load_settings()))
     configure_logging(app)
     register_error_handlers(app)
+    app.after_request(discard_unread_body)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt_manager.init_app(app)

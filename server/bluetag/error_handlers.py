@@ -2,21 +2,16 @@
 
 import logging
 import traceback
-from contextlib import suppress
-from functools import partial
-from typing import IO
 
-from flask import Flask, Response, jsonify, request
+from flask import Flask, Response, jsonify
 from flask_limiter import RateLimitExceeded
 from sqlalchemy import exc
-from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+from werkzeug.exceptions import HTTPException
 
 from bluetag.errors import ApiError
 from bluetag.logs import describe_exception
 
 logger = logging.getLogger(__name__)
-
-DISCARD_CHUNK_BYTES = 64 * 1024
 
 
 def handle_api_error(error: ApiError) -> tuple[Response, int]:
@@ -48,26 +43,7 @@ def handle_unexpected_error(error: Exception) -> tuple[Response, int]:
     return handle_api_error(ApiError("internal_error", "the request failed unexpectedly"))
 
 
-def discard_stream(stream: IO[bytes]) -> None:
-    with suppress(HTTPException):
-        while stream.read(DISCARD_CHUNK_BYTES):
-            pass
-
-
-def discard_unread_body(response: Response) -> Response:
-    """Read the rest of a rejected request's body once the response is sent.
-
-    Otherwise gunicorn resets the connection, and a device that is still uploading sees a network
-    failure instead of the 401 that makes it refresh its token.
-    """
-    if response.status_code >= 400:
-        with suppress(RequestEntityTooLarge):
-            response.call_on_close(partial(discard_stream, request.stream))
-    return response
-
-
 def register_error_handlers(app: Flask) -> None:
-    app.after_request(discard_unread_body)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(HTTPException, handle_http_error)

@@ -7,14 +7,13 @@ from dataclasses import dataclass
 
 from sqlalchemy import select
 
-from bluetag.auth.models import User
 from bluetag.checklist_templates.schemas import QuestionRecord, TemplateRecord
 from bluetag.checklist_templates.service import get_templates
 from bluetag.checklists.models import Answer, Checklist
 from bluetag.database import db
 from bluetag.media.models import Photo
 from bluetag.projects.bulk import match_any
-from bluetag.projects.models import Equipment, Membership
+from bluetag.projects.models import Equipment
 
 
 @dataclass(frozen=True)
@@ -39,14 +38,6 @@ class ChecklistResult:
     equipment: Equipment
     template: TemplateRecord
     questions: Sequence[QuestionResult]
-
-
-def get_author_names(project_id: str) -> dict[str, str]:
-    """Map the id of each current or former member to their name."""
-    rows = db.session.execute(
-        select(User.id, User.display_name).join(Membership).filter_by(project_id=project_id)
-    )
-    return dict(rows.all())
 
 
 def get_natural_sort_key(tag: str) -> list[str | int]:

@@ -35,7 +35,7 @@ class ServiceCommand(click.Command):
 
 
 def print_columns(header: Header) -> None:
-    """Show how the header was understood, so that an unrecognized title does not go unnoticed."""
+    """Print the mapped and the ignored columns, so that an unrecognized title is visible."""
     used_titles = [header.titles[index] for index in header.column_indexes.values()]
     click.echo(f"Columns read: {', '.join(used_titles)}")
     if header.ignored_titles:

@@ -6,10 +6,11 @@ from zoneinfo import ZoneInfo, available_timezones
 import click
 from flask.cli import with_appcontext
 
-from bluetag.checklists.results import get_author_names, get_sorted_checklist_ids, read_results
+from bluetag.checklists.results import get_sorted_checklist_ids, read_results
 from bluetag.commands.execution import ServiceCommand
 from bluetag.commands.parameters import project_id_argument
 from bluetag.database import get_current_time
+from bluetag.projects.access import get_project_users
 from bluetag.projects.service import get_project
 from bluetag.spreadsheets.progress import iterate_batches
 from bluetag.spreadsheets.results import WORKBOOK_NAME, ResultsWriter
@@ -42,6 +43,7 @@ def export_results(project_id: str, output_directory: Path, timezone: tzinfo) ->
     """
     begin_snapshot()
     project = get_project(project_id)
+    user_names = {user.id: user.display_name for user in get_project_users([project_id])}
     export_time = get_current_time()
     output_directory.mkdir(parents=True, exist_ok=True)
     if any(output_directory.iterdir()):
@@ -49,7 +51,7 @@ def export_results(project_id: str, output_directory: Path, timezone: tzinfo) ->
 
     # A failed export leaves nothing that could be mistaken for a complete one.
     with TemporaryDirectory(prefix="incomplete-", dir=output_directory) as staging_directory:
-        writer = ResultsWriter(Path(staging_directory), get_author_names(project_id), timezone)
+        writer = ResultsWriter(Path(staging_directory), user_names, timezone)
         checklist_ids = get_sorted_checklist_ids(project_id)
         for batch in iterate_batches(checklist_ids, "Exporting checklists", CHECKLIST_BATCH_SIZE):
             for result in read_results(batch):

@@ -5,8 +5,7 @@ from bluetag.checklists.service import get_checklist
 from bluetag.database import db
 from bluetag.integration.schemas import ChecklistHistory
 from bluetag.media.models import Photo
-from bluetag.projects.service import get_project
-from bluetag.sync.changes import read_users
+from bluetag.projects.access import get_project_users
 from bluetag.transactions import begin_snapshot
 
 
@@ -21,5 +20,5 @@ def read_checklist_history(checklist_id: str) -> ChecklistHistory:
         revisions=db.session.scalars(revisions.filter_by(checklist_id=checklist_id)).all(),
         events=db.session.scalars(events.filter_by(checklist_id=checklist_id)).all(),
         photos=db.session.scalars(photos.filter_by(checklist_id=checklist_id)).all(),
-        users=read_users([get_project(checklist.project_id)]),
+        users=get_project_users([checklist.project_id]),
     )

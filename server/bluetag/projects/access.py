@@ -1,9 +1,10 @@
-"""Queries on current membership."""
+"""Queries on membership."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 
 from sqlalchemy import Select, select
 
+from bluetag.auth.models import User
 from bluetag.database import db
 from bluetag.projects.models import Membership
 
@@ -29,3 +30,11 @@ def get_member_ids(project_ids: Collection[str]) -> dict[str, list[str]]:
     ):
         member_ids[project_id].append(user_id)
     return member_ids
+
+
+def get_project_users(project_ids: Collection[str]) -> Sequence[User]:
+    """Return the current and former members of project_ids, who include every author."""
+    if not project_ids:
+        return []
+    statement = select(User).join(Membership).where(Membership.project_id.in_(project_ids))
+    return db.session.scalars(statement.distinct()).all()

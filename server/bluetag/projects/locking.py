@@ -17,7 +17,7 @@ from bluetag.transactions import get_pending_effects
 
 
 def lock_projects(project_ids: Collection[str]) -> dict[str, Project]:
-    # PostgreSQL releases the locks itself if this process disappears without closing its socket.
+    # PostgreSQL releases the locks itself if this process ends without closing its socket.
     db.session.execute(text("SET LOCAL idle_in_transaction_session_timeout = '2min'"))
     projects = db.session.scalars(
         select(Project)

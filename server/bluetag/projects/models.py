@@ -58,7 +58,7 @@ class Membership(Model):
 
 
 class PendingInvitation(Model):
-    """An invitation not yet mailed. The row outlasts an outage of Redis or the SMTP server."""
+    """An unsent invitation. The row persists through an outage of Redis or the SMTP server."""
 
     __tablename__ = "pending_invitations"
 

@@ -10,12 +10,12 @@ from typing import Any
 
 from sqlalchemy import Select, and_, false, func, or_, select
 
-from bluetag.auth.models import User
 from bluetag.checklist_templates.models import ProjectTemplate, TemplateVersion
 from bluetag.checklists.models import Answer, Checklist
 from bluetag.database import db
 from bluetag.media.models import Photo, ProjectReferenceImage, ReferenceImage
-from bluetag.projects.models import Equipment, Membership, Project, ProjectRow
+from bluetag.projects.access import get_project_users
+from bluetag.projects.models import Equipment, Project, ProjectRow
 from bluetag.projects.service import build_project_records
 from bluetag.sync.schemas import ChangeSet, RowCounts
 
@@ -77,23 +77,17 @@ def build_row_queries(ranges: Sequence[ChangeRange]) -> dict[str, Select[Any]]:
     return queries
 
 
-def read_users(projects: Sequence[Project]) -> Sequence[User]:
-    if not projects:
-        return []
-    is_in_projects = Membership.project_id.in_([project.id for project in projects])
-    return db.session.scalars(select(User).join(Membership).where(is_in_projects).distinct()).all()
-
-
 def read_changes(ranges: Sequence[ChangeRange]) -> ChangeSet:
     if not any(change_range.size for change_range in ranges):
         return ChangeSet.model_validate({name: [] for name in ChangeSet.model_fields})
     projects = [item.project for item in ranges if item.has_project_record]
+    users = get_project_users([project.id for project in projects])
     rows = {
         name: [dict(row) for row in db.session.execute(query).mappings()]
         for name, query in build_row_queries(ranges).items()
     }
     return ChangeSet.model_validate(
-        {"projects": build_project_records(projects), "users": read_users(projects), **rows}
+        {"projects": build_project_records(projects), "users": users, **rows}
     )
 
 

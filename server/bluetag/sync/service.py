@@ -37,7 +37,7 @@ def plan_page_ranges(user_id: str, cursor: Cursor) -> dict[str, ChangeRange]:
 def estimate_remaining_rows(
     previous: RowCounts | None, changes: ChangeSet, remainders: Sequence[ChangeRange]
 ) -> RowCounts:
-    """Subtract changes from the previous counts, and count again only if writes outran them."""
+    """Subtract changes from the previous counts, and count again only if they are stale."""
     if previous:
         counts = {name: count - len(getattr(changes, name)) for name, count in previous}
         if min(counts.values()) >= 0 and any(counts.values()):
