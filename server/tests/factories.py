@@ -148,12 +148,12 @@ def create_photo(author, photo_id="photo-1", content=None, **overrides):
     return require_success(author.push_item(item))["record"]
 
 
-def create_illustrated_checklist(client, index=2, project_id="project-1"):
+def create_checklist_with_image(client, index=2, project_id="project-1"):
     """Create a checklist whose template has the reference image image-1."""
     require_success(client.put("/integration/reference-images/image-1", data=build_image("PNG")))
     question = build_question("filters", referenceImageIds=["image-1"])
-    create_template(client, "illustrated", questions=[question])
-    create_checklists(client, [index], project_id, templateId="illustrated")
+    create_template(client, "template-with-image", questions=[question])
+    create_checklists(client, [index], project_id, templateId="template-with-image")
 
 
 def submit_checklist(author):

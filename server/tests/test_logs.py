@@ -7,7 +7,7 @@ from tests.support.database import fail_writes_of_note
 
 
 @pytest.fixture(autouse=True)
-def verbose_logs(caplog):
+def capture_info_logs(caplog):
     # mail.log belongs to the test's SMTP server.
     caplog.set_level(logging.ERROR, "mail.log")
     caplog.set_level(logging.INFO)

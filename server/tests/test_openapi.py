@@ -10,7 +10,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from bluetag.openapi import DOCUMENT_PATH, format_document, get_security_scheme
-from tests.factories import create_answer, create_illustrated_checklist, create_photo
+from tests.factories import create_answer, create_checklist_with_image, create_photo
 
 CONFORMANCE_CHECKS = [
     not_a_server_error,
@@ -42,7 +42,7 @@ schema = schemathesis.openapi.from_path(DOCUMENT_PATH, config=config)
 def tokens_by_scheme(app, integration_client, member):
     create_answer(member)
     create_photo(member)
-    create_illustrated_checklist(integration_client)
+    create_checklist_with_image(integration_client)
     return {
         "accessToken": member.access_token,
         "refreshToken": member.refresh_token,

@@ -7,8 +7,8 @@ from tests.factories import (
     build_photo_meta_item,
     build_submit_item,
     create_answer,
+    create_checklist_with_image,
     create_checklists,
-    create_illustrated_checklist,
     create_photo,
     remove_member,
 )
@@ -19,7 +19,7 @@ from tests.support.clients import get_outcome
 def unauthorized_user(request, integration_client, member, non_member):
     create_answer(member)
     create_photo(member)
-    create_illustrated_checklist(integration_client)
+    create_checklist_with_image(integration_client)
     if request.param == "non-member":
         return non_member
     remove_member(integration_client, member.email)

@@ -30,11 +30,11 @@ def test_every_route_but_the_public_ones_rejects_a_malformed_token(app, token):
     assert find_unprotected_routes(create_client(app, token)) == PUBLIC_RULES
 
 
-def test_access_token_opens_no_integration_route(member):
+def test_access_token_authorizes_no_integration_route(member):
     assert find_unprotected_routes(member.client, "/integration") == set()
 
 
-def test_integration_key_opens_no_device_route(integration_client):
+def test_integration_key_authorizes_no_device_route(integration_client):
     rules = find_unprotected_routes(integration_client)
 
     assert {rule for rule in rules if not rule.startswith("/integration")} == PUBLIC_RULES

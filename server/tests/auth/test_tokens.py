@@ -27,8 +27,11 @@ def backdate_sessions(app, day_count):
     execute_statement(app, update(AuthSession).values(refreshed_at=refreshed_at))
 
 
-def test_tokens_last_15_minutes_and_90_days(member):
+def test_access_token_lasts_15_minutes(member):
     assert get_token_lifetime(member.access_token) == timedelta(minutes=15)
+
+
+def test_refresh_token_lasts_90_days(member):
     assert get_token_lifetime(member.refresh_token) == timedelta(days=90)
 
 
@@ -58,14 +61,22 @@ def test_expired_access_token_is_rejected(app, member, monkeypatch):
     assert get_outcome(sign_in(app, member.email).client.get("/sync")) == TOKEN_FAULT
 
 
-def test_rotated_secret_is_a_token_fault_and_rejects_no_item(app, member, monkeypatch):
-    items = [build_answer_item(member) for _ in range(20)]
+def test_rotated_secret_is_a_token_fault(app, member, monkeypatch):
+    items = [build_answer_item(member)]
     monkeypatch.setitem(app.config, "JWT_SECRET_KEY", "rotated-" * 8)
 
     response = member.client.post("/outbox/batch", json={"items": items})
-    results = sign_in(app, member.email).push_batch(items)
 
     assert get_outcome(response) == TOKEN_FAULT
+
+
+def test_items_sent_under_a_rotated_secret_are_accepted_after_sign_in(app, member, monkeypatch):
+    items = [build_answer_item(member) for _ in range(20)]
+    monkeypatch.setitem(app.config, "JWT_SECRET_KEY", "rotated-" * 8)
+    member.client.post("/outbox/batch", json={"items": items})
+
+    results = sign_in(app, member.email).push_batch(items)
+
     assert [result["status"] for result in results] == [200] * 20
 
 

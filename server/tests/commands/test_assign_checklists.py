@@ -79,10 +79,13 @@ def test_deleted_checklist_stays_deleted(assign_template, get_results, integrati
     assert get_assigned_types(get_results()) == []
 
 
-def test_dry_run_counts_and_saves_nothing(assign_template, get_results):
-    result = assign_template("--dry-run")
+def test_dry_run_prints_counts(assign_template):
+    assert "1 created" in assign_template("--dry-run").stdout
 
-    assert "1 created" in result.stdout
+
+def test_dry_run_saves_nothing(assign_template, get_results):
+    assign_template("--dry-run")
+
     assert get_assigned_types(get_results()) == []
 
 

@@ -27,12 +27,12 @@ def output_directory(tmp_path):
 def export_sheet(run_command, output_directory):
     """Export project-1, and return one sheet's rows keyed by column title."""
 
-    def export(sheet_name, *options):
+    def run_export(sheet_name, *options):
         run_command("export-results", "project-1", output_directory, *options)
         titles, *rows = load_workbook(output_directory / "results.xlsx")[sheet_name].values
         return [dict(zip(titles, row, strict=True)) for row in rows]
 
-    return export
+    return run_export
 
 
 def test_open_checklist_shows_progress(export_sheet, checklist):

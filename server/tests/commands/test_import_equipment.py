@@ -9,10 +9,10 @@ ROW = "AHU-1,Rooftop unit,AHU,Penthouse"
 
 @pytest.fixture
 def import_lines(run_command, project, tmp_path):
-    def run(*lines, options=(), project_id="project-1"):
+    def run_import(*lines, options=(), project_id="project-1"):
         return run_command("import-equipment", project_id, write_csv(tmp_path, *lines), *options)
 
-    return run
+    return run_import
 
 
 def test_import_stores_row(import_lines, get_results):
@@ -99,8 +99,11 @@ def test_one_invalid_row_saves_nothing(import_lines, get_results):
     assert get_results()["equipment"] == []
 
 
-def test_dry_run_counts_and_saves_nothing(import_lines, get_results):
-    result = import_lines(HEADER, ROW, options=["--dry-run"])
+def test_dry_run_prints_counts(import_lines):
+    assert "1 created" in import_lines(HEADER, ROW, options=["--dry-run"]).stdout
 
-    assert "1 created" in result.stdout
+
+def test_dry_run_saves_nothing(import_lines, get_results):
+    import_lines(HEADER, ROW, options=["--dry-run"])
+
     assert get_results()["equipment"] == []

@@ -4,9 +4,10 @@ from bluetag.checklist_templates.schemas import MAX_QUESTION_COUNT
 from bluetag.checklist_templates.service import find_latest_template
 from tests.factories import build_image
 from tests.spreadsheets.files import write_csv
+from tests.support.media import list_media_files
 
 HEADER = "Section,Question,Type,Required,Reference image"
-ILLUSTRATED_ROW = r"Fan,Belt aligned?,Yes/No/NA,Yes,images\belt.png"
+ROW_WITH_IMAGE = r"Fan,Belt aligned?,Yes/No/NA,Yes,images\belt.png"
 OPTIONS = ["--title", "Start-up", "--kind", "functional_test", "--equipment-type", "Air handler"]
 
 
@@ -20,20 +21,16 @@ def image_path(tmp_path):
 
 @pytest.fixture
 def import_rows(run_command, tmp_path, image_path):
-    def run(*rows, options=()):
+    def run_import(*rows, options=()):
         path = write_csv(tmp_path / "template", HEADER, *rows)
         return run_command("import-template", "start-up", path, *OPTIONS, *options)
 
-    return run
+    return run_import
 
 
 def find_template(app):
     with app.app_context():
         return find_latest_template("start-up")
-
-
-def list_media_files(app):
-    return [path for path in app.config["MEDIA_DIRECTORY"].rglob("*") if path.is_file()]
 
 
 def test_import_stores_options(app, import_rows):
@@ -45,13 +42,13 @@ def test_import_stores_options(app, import_rows):
 
 
 def test_import_prints_counts(import_rows):
-    result = import_rows(ILLUSTRATED_ROW, ILLUSTRATED_ROW, "Coil,Airflow,Text,No,")
+    result = import_rows(ROW_WITH_IMAGE, ROW_WITH_IMAGE, "Coil,Airflow,Text,No,")
 
     assert "Sections: 2, questions: 3, reference images: 1." in result.stdout
 
 
 def test_member_can_download_imported_image(import_rows, run_command, get_results, member):
-    import_rows(ILLUSTRATED_ROW)
+    import_rows(ROW_WITH_IMAGE)
     run_command("assign-checklists", "project-1", "start-up")
 
     [image] = get_results()["referenceImages"]
@@ -59,9 +56,9 @@ def test_member_can_download_imported_image(import_rows, run_command, get_result
 
 
 def test_repeated_import_keeps_version(import_rows):
-    import_rows(ILLUSTRATED_ROW)
+    import_rows(ROW_WITH_IMAGE)
 
-    assert "unchanged: version 1" in import_rows(ILLUSTRATED_ROW).stdout
+    assert "unchanged: version 1" in import_rows(ROW_WITH_IMAGE).stdout
 
 
 def test_edited_row_makes_new_version(import_rows):
@@ -71,10 +68,10 @@ def test_edited_row_makes_new_version(import_rows):
 
 
 def test_replaced_image_makes_new_version(import_rows, image_path):
-    import_rows(ILLUSTRATED_ROW)
+    import_rows(ROW_WITH_IMAGE)
     image_path.write_bytes(build_image("PNG", color="red"))
 
-    assert "updated: version 2" in import_rows(ILLUSTRATED_ROW).stdout
+    assert "updated: version 2" in import_rows(ROW_WITH_IMAGE).stdout
 
 
 @pytest.mark.parametrize(
@@ -100,12 +97,12 @@ def test_too_many_questions_are_rejected(import_rows):
 
 
 def test_failed_import_saves_nothing(app, import_rows):
-    result = import_rows(ILLUSTRATED_ROW, "Fan,Level?,Photo,Yes,")
+    result = import_rows(ROW_WITH_IMAGE, "Fan,Level?,Photo,Yes,")
 
     assert (result.exit_code, find_template(app), list_media_files(app)) == (1, None, [])
 
 
 def test_dry_run_saves_nothing(app, import_rows):
-    result = import_rows(ILLUSTRATED_ROW, options=["--dry-run"])
+    result = import_rows(ROW_WITH_IMAGE, options=["--dry-run"])
 
     assert (result.exit_code, find_template(app), list_media_files(app)) == (0, None, [])

@@ -96,7 +96,7 @@ def test_unknown_checklist_is_404(integration_client):
     assert get_outcome(integration_client.post(REOPEN_PATH)) == (404, "not_found")
 
 
-def test_history_outlasts_reopening_and_deletion(integration_client, member):
+def test_history_persists_after_reopening_and_deletion(integration_client, member):
     submit_checklist(member)
     integration_client.post(REOPEN_PATH)
     create_answer(member, "no", "13:00")

@@ -3,8 +3,8 @@ import pytest
 from tests.factories import (
     add_member,
     build_equipment,
+    create_checklist_with_image,
     create_checklists,
-    create_illustrated_checklist,
     create_project,
     put_items,
 )
@@ -13,11 +13,11 @@ from tests.support.database import record_statements
 
 
 def test_repeating_every_put_makes_devices_pull_nothing(integration_client, member):
-    create_illustrated_checklist(integration_client)
+    create_checklist_with_image(integration_client)
     cursor = member.get_latest_cursor()
 
     create_project(integration_client)
-    create_illustrated_checklist(integration_client)
+    create_checklist_with_image(integration_client)
     add_member(integration_client, member.email)
 
     assert member.get_latest_cursor() == cursor

@@ -1,15 +1,9 @@
-import pytest
-
-from tests.factories import build_image, build_question, build_template, create_template
+from tests.factories import build_question, build_template, create_template
 from tests.support.clients import get_outcome
 
 
 def put_template(client, questions):
     return client.put("/integration/templates/template-1", json=build_template(questions))
-
-
-def put_reference_image(client, content):
-    return client.put("/integration/reference-images/image-1", data=content)
 
 
 def test_only_changed_content_makes_a_new_version(integration_client):
@@ -39,27 +33,3 @@ def test_unknown_reference_image_is_rejected(integration_client):
     question = build_question("filters", referenceImageIds=["unknown"])
 
     assert get_outcome(put_template(integration_client, [question])) == (422, "unknown_reference")
-
-
-@pytest.mark.parametrize(
-    ("image_format", "expected"), [("JPEG", "image/jpeg"), ("PNG", "image/png")]
-)
-def test_media_type_is_read_from_the_bytes(integration_client, image_format, expected):
-    response = put_reference_image(integration_client, build_image(image_format))
-
-    assert response.json["mediaType"] == expected
-
-
-def test_other_bytes_for_a_used_reference_image_id_are_rejected(integration_client):
-    put_reference_image(integration_client, build_image())
-
-    response = put_reference_image(integration_client, build_image(color="red"))
-
-    assert get_outcome(response) == (409, "id_conflict")
-
-
-@pytest.mark.parametrize(
-    "content", [build_image("GIF"), build_image("PNG")[:-40]], ids=["GIF", "truncated PNG"]
-)
-def test_reference_image_must_be_a_whole_jpeg_or_png(integration_client, content):
-    assert get_outcome(put_reference_image(integration_client, content)) == (422, "invalid_image")

@@ -7,7 +7,7 @@ from PIL import ExifTags, Image
 from tests.factories import (
     build_image,
     build_photo_delete_item,
-    create_illustrated_checklist,
+    create_checklist_with_image,
     create_photo,
 )
 from tests.support.clients import get_outcome
@@ -74,7 +74,7 @@ def test_photo_whose_file_is_lost_is_404(app, member):
 
 
 def test_reference_image_matches_its_pulled_record(integration_client, member):
-    create_illustrated_checklist(integration_client)
+    create_checklist_with_image(integration_client)
     [record] = member.pull_page()["referenceImages"]
 
     response = member.client.get(record["remotePath"], buffered=True)

@@ -5,12 +5,9 @@ from PIL import Image
 
 from tests.factories import build_image, create_checklists, create_photo, delete_checklist
 from tests.support.clients import get_outcome
+from tests.support.media import list_media_files
 
 OVERSIZED_BYTE_COUNT = 20 * 1024 * 1024 + 1
-
-
-def list_media_files(app):
-    return [path for path in app.config["MEDIA_DIRECTORY"].rglob("*") if path.is_file()]
 
 
 def test_repeated_identical_upload_succeeds(member):
@@ -35,10 +32,9 @@ def test_other_bytes_under_a_used_id_leave_the_photo_unchanged(member, teammate)
 def test_id_stays_bound_to_its_first_uploader(member, teammate):
     member.upload_photo("photo-1", build_image())
 
-    assert get_outcome(teammate.upload_photo("photo-1", build_image())) == (
-        409,
-        "photo_id_conflict",
-    )
+    response = teammate.upload_photo("photo-1", build_image())
+
+    assert get_outcome(response) == (409, "photo_id_conflict")
 
 
 def test_id_stays_bound_to_its_first_checklist(integration_client, member):
@@ -96,10 +92,9 @@ def test_image_over_50_megapixels_is_rejected(member):
     buffer = BytesIO()
     Image.new("L", (10_000, 5001)).save(buffer, "JPEG")
 
-    assert get_outcome(member.upload_photo("photo-1", buffer.getvalue())) == (
-        413,
-        "image_too_large",
-    )
+    response = member.upload_photo("photo-1", buffer.getvalue())
+
+    assert get_outcome(response) == (413, "image_too_large")
 
 
 @pytest.mark.parametrize("photo_id", ["..", "a.jpg", "a%00", "a" * 65])

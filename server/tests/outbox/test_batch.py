@@ -68,7 +68,9 @@ def test_item_that_returned_500_is_accepted_once_the_fault_is_fixed(app, member)
     assert (first_response.status_code, member.push_item(item).status_code) == (500, 200)
 
 
-def test_batch_of_200_items_takes_few_statements_and_one_commit(integration_client, member):
+@pytest.fixture
+def full_batch(integration_client, member):
+    """200 items, which answer and submit ten checklists."""
     question_ids = [f"question-{index}" for index in range(19)]
     create_template(integration_client, questions=list(map(build_question, question_ids)))
     answers = list(map(build_submitted_answer, question_ids))
@@ -79,10 +81,22 @@ def test_batch_of_200_items_takes_few_statements_and_one_commit(integration_clie
             for question_id in question_ids
         ]
         items.append(build_submit_item(checklistId=checklist["id"], answers=answers))
+    return items
 
+
+def test_batch_of_200_items_is_accepted(member, full_batch):
+    assert [result["status"] for result in member.push_batch(full_batch)] == [200] * 200
+
+
+def test_batch_of_200_items_takes_at_most_20_statements(member, full_batch):
     with record_statements() as statements:
-        results = member.push_batch(items)
+        member.push_batch(full_batch)
 
-    assert [result["status"] for result in results] == [200] * 200
     assert len(statements) <= 20
+
+
+def test_batch_of_200_items_commits_once(member, full_batch):
+    with record_statements() as statements:
+        member.push_batch(full_batch)
+
     assert statements.count("COMMIT") == 1

@@ -45,10 +45,9 @@ def test_upload_of_another_user_cannot_be_attached(member, teammate):
 def test_photo_attributed_to_another_user_is_rejected(member, teammate):
     member.upload_photo("photo-1", build_image())
 
-    assert get_outcome(member.push_item(build_photo_meta_item(teammate))) == (
-        422,
-        "author_mismatch",
-    )
+    response = member.push_item(build_photo_meta_item(teammate))
+
+    assert get_outcome(response) == (422, "author_mismatch")
 
 
 def test_size_that_differs_from_the_upload_is_rejected(member):

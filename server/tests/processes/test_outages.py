@@ -29,7 +29,7 @@ def test_first_request_after_a_postgresql_outage_succeeds(
     assert member_session.get(f"{api_url}/sync").json() == expected
 
 
-def test_write_cut_off_from_postgresql_is_stored_once_by_its_retry(
+def test_write_disconnected_from_postgresql_is_stored_once_by_its_retry(
     app, api_url, postgresql_proxy, integration_client, member, member_session
 ):
     item = build_answer_item(member)
@@ -54,7 +54,7 @@ def test_redis_outage_does_not_fail_a_write(api_url, redis_proxy, member, member
     assert member.pull_page()["answers"] == [response.json()["record"]]
 
 
-def test_invitation_outlasts_a_redis_outage(app, api_url, redis_proxy, project, mailbox):
+def test_invitation_is_sent_after_a_redis_outage(app, api_url, redis_proxy, project, mailbox):
     with redis_proxy.simulate_outage():
         response = requests.put(
             f"{api_url}/integration/projects/project-1/members/kim@example.com",

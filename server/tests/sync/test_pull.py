@@ -9,8 +9,8 @@ from tests.factories import (
     add_member,
     build_equipment,
     create_answer,
+    create_checklist_with_image,
     create_checklists,
-    create_illustrated_checklist,
     create_project,
     create_template,
     remove_member,
@@ -40,19 +40,26 @@ def test_later_pull_holds_only_the_changes(member):
     assert page["projects"] + page["equipment"] + page["templates"] + page["checklists"] == []
 
 
-@pytest.mark.parametrize("extra_project_count", [0, 15])
-def test_pull_without_changes_is_under_1_kb_and_two_queries(
-    integration_client, member, extra_project_count
-):
-    for _ in range(extra_project_count):
+@pytest.fixture(params=[1, 16], ids="{} projects".format)
+def latest_cursor(request, integration_client, member):
+    for _ in range(request.param - 1):
         project = create_project(integration_client, str(uuid4()))
         add_member(integration_client, member.email, project_id=project["id"])
-    cursor = member.get_latest_cursor()
+    return member.get_latest_cursor()
 
-    with record_statements() as statements:
-        response = member.client.get(f"/sync?since={cursor}", headers={"Accept-Encoding": "gzip"})
+
+def test_pull_without_changes_is_under_1_kb(member, latest_cursor):
+    headers = {"Accept-Encoding": "gzip"}
+
+    response = member.client.get(f"/sync?since={latest_cursor}", headers=headers)
 
     assert len(response.data) < 1000
+
+
+def test_pull_without_changes_takes_two_queries(member, latest_cursor):
+    with record_statements() as statements:
+        member.pull_page(latest_cursor)
+
     assert len(statements) == 2
 
 
@@ -62,7 +69,7 @@ def test_page_is_compressed(member):
     assert json.loads(gzip.decompress(response.data)) == member.pull_page()
 
 
-def test_newly_shared_project_arrives_whole(integration_client, member, non_member):
+def test_newly_shared_project_is_pulled_in_full(integration_client, member, non_member):
     answer = create_answer(member)
     cursor = non_member.get_latest_cursor()
 
@@ -72,7 +79,7 @@ def test_newly_shared_project_arrives_whole(integration_client, member, non_memb
     assert (len(page["templates"]), len(page["checklists"]), page["answers"]) == (1, 1, [answer])
 
 
-def test_project_shared_for_the_second_time_arrives_whole(integration_client, member):
+def test_project_shared_for_the_second_time_is_pulled_in_full(integration_client, member):
     cursor = member.get_latest_cursor()
 
     remove_member(integration_client, member.email)
@@ -115,11 +122,11 @@ def test_project_receives_only_the_template_versions_that_it_uses(integration_cl
 def test_old_template_and_its_images_arrive_with_their_first_checklist(
     integration_client, member, non_member
 ):
-    create_illustrated_checklist(integration_client, 2, "project-2")
+    create_checklist_with_image(integration_client, 2, "project-2")
     cursor = member.get_latest_cursor()
 
-    create_checklists(integration_client, [3], templateId="illustrated")
+    create_checklists(integration_client, [3], templateId="template-with-image")
 
     page = member.pull_page(cursor)
-    assert [template["id"] for template in page["templates"]] == ["illustrated"]
+    assert [template["id"] for template in page["templates"]] == ["template-with-image"]
     assert [image["id"] for image in page["referenceImages"]] == ["image-1"]
