@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
 import {
@@ -17,6 +17,8 @@ const FIELD_LABEL = 'Record the motor amps';
 const EXPECTED_ITEM = { payload: { questionId: 'amps', field: 'value', content: '12.4 A' } };
 
 describe('flushing', () => {
+  afterEach(() => jest.useRealTimers());
+
   test('a focused field is saved after the idle delay', async () => {
     const app = await renderChecklist({ isOnline: false });
 
@@ -37,6 +39,21 @@ describe('flushing', () => {
     await interruptTyping(app);
 
     expect(await listOutboxItems(app)).toMatchObject([EXPECTED_ITEM]);
+  });
+
+  test('the text stays between its commit and the update of the query cache', async () => {
+    const app = await renderChecklist({ isOnline: false });
+    const { database } = await app.sessionManager.getSession();
+    await typeDraft(FIELD_LABEL, '12');
+    await screen.findByText(/Saved on this phone/);
+    await typeDraft(FIELD_LABEL, '12.4 A');
+    // React Query notifies its observers from a timer.
+    jest.useFakeTimers();
+
+    await fireEvent(screen.getByLabelText(FIELD_LABEL), 'blur');
+    await act(() => database.query('SELECT 1'));
+
+    expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('12.4 A');
   });
 
   test('a double tap on Back during the flush leaves only the checklist', async () => {
