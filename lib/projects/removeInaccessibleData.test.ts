@@ -1,7 +1,7 @@
 import { getChecklist } from '@/lib/checklists/getChecklist';
 import { dismissItems } from '@/lib/outbox/resolveRejections';
-import { pullChanges } from '@/lib/sync/pullChanges';
 import { applySyncPage } from '@/lib/sync/applySyncPage';
+import { pullChanges } from '@/lib/sync/pullChanges';
 import { buildChecklist } from '@/tests/support/fakeServer/records';
 import {
   CHECKLIST_ID,
