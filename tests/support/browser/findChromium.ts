@@ -8,7 +8,7 @@ export function findChromium(): string {
 
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH.');
   return executablePath;
