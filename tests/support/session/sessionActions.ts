@@ -6,6 +6,7 @@ import { addPhoto } from '@/lib/photos/editPhotos';
 import { selectPhotos } from '@/lib/photos/photoRows';
 import type { UserSession } from '@/lib/session/UserSession';
 import { getSyncCounts, getSyncStatus } from '@/lib/sync/syncStatus';
+import type { FakeDevice } from '@/tests/support/device/fakeDevice';
 
 import { buildJpegBytes } from '../fakeServer/records';
 
@@ -55,7 +56,7 @@ export async function completeAndSubmit(session: UserSession, checklistId = CHEC
 }
 
 export async function attachPhoto(
-  session: UserSession,
+  session: UserSession & { device: FakeDevice },
   questionId: string,
   checklistId = CHECKLIST_ID,
   bytes = buildJpegBytes(),
