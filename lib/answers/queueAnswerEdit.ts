@@ -5,7 +5,13 @@ import type { Queryable } from '@/lib/database/Database';
 import { deleteOutboxItems, insertOutboxItem } from '@/lib/outbox/outboxItems';
 import type { UserContext } from '@/lib/session/UserContext';
 
-import { type AnswerField, type AnswerItem, type AnswerState, getRevision } from './computeAnswer';
+import {
+  type AnswerField,
+  type AnswerItem,
+  type AnswerState,
+  computeAnswer,
+  getRevision,
+} from './computeAnswer';
 
 interface EditPlan {
   /** The field's rejected and unsent items, which the new edit replaces. */
@@ -48,6 +54,24 @@ export async function queueAnswerEdit(
     items.push(await insertOutboxItem(transaction, request, capturedAt));
   }
   return { ...state, items };
+}
+
+/**
+ * Deletes an unsent edit of the value if that restores `value`, which then keeps its original
+ * author and capture time. Returns null if there is no such edit.
+ */
+export async function revertUnsentEdit(
+  transaction: Queryable,
+  state: AnswerState,
+  value: string | null,
+): Promise<AnswerState | null> {
+  const unsentItems = state.items.filter(
+    (item) => item.payload.field === 'value' && item.attempts === 0,
+  );
+  const revertedState = { ...state, items: difference(state.items, unsentItems) };
+  if (unsentItems.length === 0 || computeAnswer(revertedState).value !== value) return null;
+  await deleteOutboxItems(transaction, unsentItems);
+  return revertedState;
 }
 
 function planEdit(state: AnswerState, field: AnswerField): EditPlan {

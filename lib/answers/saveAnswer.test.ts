@@ -241,3 +241,22 @@ test('replaceChoices changes only the questions that hold the expected value', a
     filters: { value: 'na' },
   });
 });
+
+test("undoing an unsent clear restores the teammate's answer as theirs", async () => {
+  const { server, session } = await createSyncedSession();
+  server.addAnswer({ questionId: 'doors', content: 'yes' });
+  await session.sync.syncNow();
+  await saveValue(session, 'doors', null);
+
+  await replaceChoices(session, {
+    checklistId: CHECKLIST_ID,
+    questionIds: ['doors'],
+    expectedValue: null,
+    newValue: 'yes',
+  });
+
+  expect(await getAnswer(session, 'doors')).toMatchObject({
+    value: 'yes',
+    answeredBy: TEAMMATE.id,
+  });
+});

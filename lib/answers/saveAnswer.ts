@@ -11,7 +11,7 @@ import type { UserContext } from '@/lib/session/UserContext';
 import { type Choice, normalizeText, validateContent } from './answerContent';
 import { type AnswerKey, loadAnswerState, loadAnswerStates, storeAnswers } from './answerRows';
 import { type Answer, type AnswerField, type AnswerState, computeAnswer } from './computeAnswer';
-import { queueAnswerEdit } from './queueAnswerEdit';
+import { queueAnswerEdit, revertUnsentEdit } from './queueAnswerEdit';
 
 export interface AnswerEdit extends AnswerKey {
   field: AnswerField;
@@ -59,7 +59,10 @@ export async function replaceChoices(
     const editedStates: AnswerState[] = [];
     for (const state of await loadAnswerStates(transaction, keys)) {
       if (computeAnswer(state).value !== expectedValue) continue;
-      editedStates.push(await queueAnswerEdit(transaction, context, state, 'value', newValue));
+      editedStates.push(
+        (await revertUnsentEdit(transaction, state, newValue)) ??
+          (await queueAnswerEdit(transaction, context, state, 'value', newValue)),
+      );
     }
     return editedStates;
   });
