@@ -101,6 +101,16 @@ describe('a second user', () => {
     expect(server.receivedItems).toEqual([]);
   });
 
+  test("leaves the first user's session usable when the token store fails", async () => {
+    const { device, session, sessionManager } = await createSyncedSession();
+    device.tokenStore.setTokens = () => Promise.reject(new Error('keychain is locked'));
+    await expect(sessionManager.signIn(TEAMMATE.email, SIGN_IN_CODE)).rejects.toThrow('keychain');
+
+    await saveValue(session, 'doors', 'yes');
+
+    expect((await getAnswer(session, 'doors')).value).toBe('yes');
+  });
+
   test('is told whose changes are on the device', async () => {
     const { sessionManager } = await switchToTeammate();
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { verifySignInCode } from '@/lib/api/authApi';
+import type { Account } from '@/lib/api/types';
 import {
   activateAccount,
   deleteAccount,
@@ -10,7 +11,7 @@ import {
   openAccountsDatabase,
 } from '@/lib/auth/accounts';
 import type { Database } from '@/lib/database/Database';
-import type { Device } from '@/lib/device/Device';
+import type { Device, Tokens } from '@/lib/device/Device';
 import { getSyncCounts } from '@/lib/sync/syncStatus';
 
 import { openUserSession, type UserSession } from './UserSession';
@@ -56,17 +57,31 @@ export function createSessionManager(device: Device): SessionManager {
     return session ? (await getSyncCounts(session.database)).unsyncedCount : 0;
   }
 
+  /** The previous session closes last, so that it stays usable if any step fails. */
+  async function switchUser(user: Account, tokens: Tokens): Promise<UserSession> {
+    const session = await openUserSession(device, user);
+    try {
+      await session.setTokens(tokens);
+      await activateAccount(await getAccountsDatabase(), user, await getUnsyncedCount());
+    } catch (error) {
+      await session.close();
+      throw error;
+    }
+    await closeSession();
+    openSession = session;
+    return session;
+  }
+
   return {
     getSession: () => mutex.runExclusive(getSession),
 
     async signIn(email, code) {
       const { user, ...tokens } = await verifySignInCode(device, email, code);
       return mutex.runExclusive(async () => {
-        await activateAccount(await getAccountsDatabase(), user, await getUnsyncedCount());
-        if (openSession?.user.id !== user.id) await closeSession();
-        openSession ??= await openUserSession(device, user);
-        await openSession.setTokens(tokens);
-        return openSession;
+        const session = await getSession();
+        if (session?.user.id !== user.id) return switchUser(user, tokens);
+        await session.setTokens(tokens);
+        return session;
       });
     },
 
