@@ -116,7 +116,7 @@ describe('without a membership', () => {
 
     await pressButton('Check again');
 
-    expect(await screen.findByText('Not synced. Couldn’t reach the server.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not synced. Could not reach the server.')).toBeOnTheScreen();
   });
 
   test('Check again reports a server error', async () => {

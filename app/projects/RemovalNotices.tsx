@@ -36,7 +36,7 @@ export function RemovalNotices({ notices }: RemovalNoticesProps): ReactElement[]
   function handleDismiss(group: Notice[]): void {
     const noticeIds = group.map((notice) => notice.id);
     dismissNotices(session, noticeIds).catch(() =>
-      showToast({ message: 'Couldn’t dismiss the notice. Try again.', tone: 'error' }),
+      showToast({ message: 'Could not dismiss the notice. Try again.', tone: 'error' }),
     );
   }
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/formatting';
 import type { PendingChanges } from '@/lib/outbox/listPendingChanges';
 
-const SERVER_ERROR_MESSAGE = 'The server couldn’t take a change. It will be sent again.';
+const SERVER_ERROR_MESSAGE = 'The server could not take a change. It will be sent again.';
 
 interface PendingRowProps {
   changes: PendingChanges;

@@ -35,7 +35,7 @@ describe('status', () => {
   });
 
   test.each([
-    ['Couldn’t reach the server.', { status: 200, body: '<html>Guest network</html>' }],
+    ['Could not reach the server.', { status: 200, body: '<html>Guest network</html>' }],
     ['The server had a problem.', { status: 500, body: '' }],
   ])('a failed refresh shows “%s” and the retry time', async (expectedLine, response) => {
     const app = await renderSyncScreen();
@@ -93,7 +93,7 @@ describe('Sync Now', () => {
 
     await pressButton('Sync Now');
 
-    expect(await screen.findByText('Not synced. Couldn’t reach the server.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not synced. Could not reach the server.')).toBeOnTheScreen();
   });
 
   test('is also started by pull to refresh', async () => {
@@ -137,7 +137,7 @@ describe('pending changes', () => {
 
     await saveYesAnswers(app, ['doors']);
 
-    expect(await screen.findByText(/^The server couldn’t take a change/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The server could not take a change/)).toBeOnTheScreen();
   });
 
   test('an upload shows its byte progress', async () => {

@@ -138,7 +138,7 @@ describe('another rejection', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Couldn’t save that. Try again.')).toBeOnTheScreen();
+    expect(await screen.findByText('Could not save that. Try again.')).toBeOnTheScreen();
     expect(screen.getByText(REJECTION.reason)).toBeOnTheScreen();
   });
 

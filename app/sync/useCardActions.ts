@@ -51,7 +51,7 @@ export function useCardActions(): CardActions {
       const message = SUCCESS_MESSAGES[action];
       if (message) showToast({ message });
     },
-    onError: () => showToast({ message: 'Couldn’t save that. Try again.', tone: 'error' }),
+    onError: () => showToast({ message: 'Could not save that. Try again.', tone: 'error' }),
   });
 
   function runAction(request: ActionRequest): void {
