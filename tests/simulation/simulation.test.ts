@@ -7,6 +7,7 @@ import { type Stack, startTemporaryStack } from '@/dev/stack';
 
 import { createEventCounter, EXPECTED_EVENTS } from './eventCounts';
 import { runSimulation } from './runSimulation';
+import { SCENARIOS } from './scenarios';
 import { stepsArbitrary } from './steps';
 import { installDeviceTimers } from './system/deviceTimers';
 import {
@@ -51,6 +52,12 @@ test.for(range(firstSeed, firstSeed + runCount))(
     await fc.assert(property, { seed, numRuns: 1 });
   },
 );
+
+test.for(Object.entries(SCENARIOS))('no edit is lost when %s', async ([, steps]) => {
+  await using system = await createSimulatedSystem(fixture, events);
+
+  await runSimulation(system, steps);
+});
 
 if (runCount >= DEFAULT_RUN_COUNT) {
   test('the runs include every action, fault and outcome', () => {

@@ -69,7 +69,8 @@ export async function expireTokens({ stack }: SimulatedSystem, { session }: Simu
 }
 
 export async function signInIfExpired({ events }: SimulatedSystem, device: SimulatedDevice) {
-  if (device.session.sync.getState().failure !== 'session_expired') return;
+  const { isOnline, failure } = device.session.sync.getState();
+  if (!isOnline || failure !== 'session_expired') return;
   await device.signIn();
   events.increment('sign_in_after_expiry');
 }

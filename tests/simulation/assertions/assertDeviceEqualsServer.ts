@@ -46,6 +46,7 @@ function getExpectedContent(record: ChecklistRecord, results: ProjectResults) {
       ...omit(answer, ['id', 'checklistId', 'receivedAt']),
       syncState: 'synced',
       rejectReason: null,
+      rejectedFields: [],
       serverContent: null,
     }));
   const answersByQuestionId = keyBy(answers, ({ questionId }) => questionId);
