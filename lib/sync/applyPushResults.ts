@@ -35,6 +35,8 @@ export async function applyPushResults(
 /** A former member's replay gets no record, so the item is the server's last known content. */
 async function storeAcceptedAnswer(transaction: Queryable, item: AnswerItem): Promise<void> {
   const state = await loadAnswerState(transaction, item.payload);
+  // Clearing an answer that the server never held also returns no record.
+  if (state.serverContent[item.payload.field] === item.payload.content) return;
   const serverContent = applyItem(state.serverContent, item);
   await storeAnswers(transaction, [{ ...state, serverContent }]);
 }

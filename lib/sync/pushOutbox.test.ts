@@ -21,6 +21,13 @@ function editDuringNextRequest(server, edit) {
   };
 }
 
+function acceptWithoutRecord(server) {
+  server.interceptRequest = ({ body }) => ({
+    status: 200,
+    body: { itemId: body.id, record: null },
+  });
+}
+
 function failOnQuestion(server, questionId) {
   server.interceptRequest = ({ body }) =>
     JSON.stringify(body)?.includes(`"${questionId}"`) && SERVER_ERROR;
@@ -101,13 +108,24 @@ test('a batch that a proxy finds too large is sent one item at a time', async ()
 
 test('an answer that is accepted without a record stays on the checklist', async () => {
   const { server, session } = await createSyncedSession();
-  server.interceptRequest = ({ body }) => ({
-    status: 200,
-    body: { itemId: body.id, record: null },
-  });
+  acceptWithoutRecord(server);
   await saveValue(session, 'doors', 'no');
 
   await pushOutbox(session);
 
   expect(await getAnswer(session, 'doors')).toMatchObject({ value: 'no', syncState: 'synced' });
+});
+
+test('an accepted clear of an answer that the server never held leaves no row', async () => {
+  const { server, session } = await createSyncedSession();
+  server.rejectItem = () => ({ code: 'already_submitted', reason: 'Already submitted' });
+  await saveValue(session, 'doors', 'no');
+  editDuringNextRequest(server, async () => {
+    await saveValue(session, 'doors', null);
+    acceptWithoutRecord(server);
+  });
+
+  await pushOutbox(session);
+
+  expect(await getAnswer(session, 'doors')).toBeUndefined();
 });
