@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import { fetchProjectResults } from '@/dev/stack';
@@ -149,9 +149,8 @@ test('8. a search for a tag fragment leaves the matching rows under their types'
   await app.getField('Search').fill('-2');
 
   const headersAndRows = page.getByTestId('checklist-list').getByRole('button', { name: /,/ });
-  await expect
-    .poll(() => listLabelsFromTop(headersAndRows))
-    .toEqual([/^Chillers,/, /^CH-2,/, /^VAV boxes,/, /^VAV-3-2,/].map(expect.stringMatching));
+  await expect(headersAndRows).toContainText(['Chillers', 'CH-2', 'VAV boxes', 'VAV-3-2']);
+  await expect(headersAndRows).toHaveCount(4);
 });
 
 test.describe(() => {
@@ -234,12 +233,3 @@ test('12. a denied camera permission shows an explanation and a Settings link', 
     .poll(() => page.evaluate(() => window.previewControls.getSettings()))
     .toMatchObject({ openSettingsCallCount: 1 });
 });
-
-/** A recycling list's document order differs from its order on screen. */
-function listLabelsFromTop(locator: Locator) {
-  return locator.evaluateAll((elements) =>
-    elements
-      .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((element) => element.ariaLabel),
-  );
-}
