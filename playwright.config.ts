@@ -3,6 +3,9 @@ import { defineConfig } from '@playwright/test';
 import type { TestOptions, WorkerOptions } from './tests/support/browser/browserTest';
 import { findChromium } from './tests/support/browser/findChromium';
 
+// Chromium's default capture method occasionally never returns after a colour scheme change.
+process.env.PLAYWRIGHT_LEGACY_SCREENSHOT = '1';
+
 const SCREENSHOT_OPTIONS = {
   deviceScaleFactor: 2,
   contextOptions: { reducedMotion: 'reduce' },

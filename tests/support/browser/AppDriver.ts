@@ -3,6 +3,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { PreviewSettings } from '@/dev/preview/previewSettings';
 import { createApiClient, type Stack } from '@/dev/stack';
 
+import { waitForStableLayout } from './waitForStableLayout';
+
 /** Operates one simulated device: a browser context that runs the preview against `stack`. */
 export class AppDriver {
   constructor(
@@ -61,11 +63,9 @@ export class AppDriver {
 
   async scanBarcode(text: string): Promise<void> {
     await expect(this.getControl('switch', 'Torch')).toBeVisible();
-    await this.page.evaluate(async (value) => {
-      // The scanner subscribes in an effect, which has run once the page is idle.
-      await new Promise((resolve) => requestIdleCallback(resolve));
-      window.previewControls.scanBarcode(value);
-    }, text);
+    // The scanner subscribes in an effect, which has run once the page is idle.
+    await waitForStableLayout(this.page);
+    await this.page.evaluate((value) => window.previewControls.scanBarcode(value), text);
   }
 
   /** Revokes the device's tokens on the server. */

@@ -51,6 +51,7 @@ export const test = browserTest.extend<ScreenshotFixtures>({
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, screenName, fileName),
           animations: 'disabled',
+          timeout: testInfo.project.use.actionTimeout,
         });
         await expect(marker).toBeInViewport();
         expect.soft(await listAxeViolations(page), `axe in ${fileName}`).toEqual([]);

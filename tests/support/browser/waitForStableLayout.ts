@@ -13,7 +13,8 @@ export async function waitForStableLayout(page: Page): Promise<void> {
           .map((image) => image.decode()),
       );
       await new Promise((resolve) => requestAnimationFrame(resolve));
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      // After a tap, Chromium sometimes starts no idle period, so the callback needs a timeout.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
       stableFrameCount = document.body.innerHTML === previousHtml ? stableFrameCount + 1 : 0;
     }
   });
