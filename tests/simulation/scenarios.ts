@@ -1,6 +1,11 @@
 import type { Step } from './steps';
 
-const FIRST_DEVICE = { deviceIndex: 0, checklistIndex: 0, cardIndex: 0, isDeferred: false };
+const FIRST_DEVICE = {
+  deviceIndex: 0,
+  checklistIndex: 0,
+  cardIndex: 0,
+  isDeferred: false,
+} as const;
 const SECOND_DEVICE = { ...FIRST_DEVICE, deviceIndex: 1 };
 
 /** Fixed steps for the card actions that too few seeds reach. */
