@@ -1,4 +1,3 @@
-import { getErrorReports } from './fakes/fakeCrashReporter';
 import { emitEvent } from './previewEvents';
 import { getSettings, updateSettings } from './previewSettings';
 
@@ -6,17 +5,14 @@ import { getSettings, updateSettings } from './previewSettings';
 export const previewControls = {
   getSettings,
   updateSettings,
-  getErrorReports,
   /** Has no effect unless the scanner is open. */
   scanBarcode: (text: string): void => emitEvent('scan', text),
   openLink: (url: string): void => emitEvent('link', url),
   runBackgroundTask: (): void => emitEvent('backgroundTask', null),
 };
 
-export type PreviewControls = typeof previewControls;
-
 declare global {
   interface Window {
-    previewControls: PreviewControls;
+    previewControls: typeof previewControls;
   }
 }

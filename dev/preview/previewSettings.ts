@@ -10,8 +10,6 @@ export interface PreviewSettings {
   cameraPermission: CameraPermission;
   /** The user's choice when the app requests an undetermined camera permission. */
   cameraPromptResult: CameraPermission;
-  /** Makes the viewfinder and the scanner call `onError` when they mount. */
-  shouldFailCameraStart: boolean;
   /** Resets to false after one failed capture. */
   shouldFailNextCapture: boolean;
   shouldFailDatabaseOpen: boolean;
@@ -31,7 +29,6 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   isStorageLow: false,
   cameraPermission: 'undetermined',
   cameraPromptResult: 'granted',
-  shouldFailCameraStart: false,
   shouldFailNextCapture: false,
   shouldFailDatabaseOpen: false,
   shouldFailDatabaseWrites: false,

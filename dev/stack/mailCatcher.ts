@@ -16,16 +16,13 @@ export interface SignInCode {
   code: string;
 }
 
-export interface MailMessage {
+interface MailMessage {
   email: string;
-  subject: string;
   text: string;
-  html: string;
 }
 
 export interface MailCatcher {
   port: number;
-  getMessages(): MailMessage[];
   getLatestCode(): SignInCode | null;
   /** Returns the newest unread code for `email`, waiting for one if there is none. */
   waitForCode(email: string): Promise<string>;
@@ -40,15 +37,13 @@ function isAddressedTo(message: MailMessage, email: string): boolean {
   return message.email.toLowerCase() === email.trim().toLowerCase();
 }
 
-/** Starts an SMTP listener on a free loopback port. It keeps every message and relays none. */
+/** Starts an SMTP listener on a free loopback port. It relays no message. */
 export async function startMailCatcher(): Promise<MailCatcher> {
   const events = new EventEmitter<{ message: []; code: [SignInCode] }>().setMaxListeners(0);
-  const messages: MailMessage[] = [];
   const unreadMessages: MailMessage[] = [];
   let latestCode: SignInCode | null = null;
 
   function storeMessage(message: MailMessage): void {
-    messages.push(message);
     unreadMessages.push(message);
     const code = CODE_PATTERN.exec(message.text)?.[1];
     if (code) {
@@ -79,9 +74,9 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ text = '' }) => {
         for (const { address } of envelope.rcptTo) {
-          storeMessage({ email: address, subject, text, html: html || '' });
+          storeMessage({ email: address, text });
         }
         done();
       }, done);
@@ -93,7 +88,6 @@ export async function startMailCatcher(): Promise<MailCatcher> {
 
   return {
     port: (listener.address() as AddressInfo).port,
-    getMessages: () => [...messages],
     getLatestCode: () => latestCode,
     waitForCode: (email) => waitForMatch(email, CODE_PATTERN),
     waitForInviteUrl: (email) => waitForMatch(email, INVITE_URL_PATTERN),

@@ -38,7 +38,7 @@ interface ServerOptions {
   onOutput?: OutputListener;
 }
 
-export interface ServerProcesses {
+interface ServerProcesses {
   apiProcessId: number;
   getOutput(): string;
   stop(): Promise<void>;
@@ -92,9 +92,12 @@ export async function startServerProcesses(options: ServerOptions): Promise<Serv
   const { settings, apiPort, socketPort, onOutput } = options;
 
   function startGunicorn(port: number, args: string[]): ManagedProcess {
-    // Every gunicorn of one user would otherwise share the default control socket path.
-    const flags = [`--bind=${LOOPBACK_HOST}:${port}`, '--no-control-socket'];
-    return startExecutable('gunicorn', [...flags, ...args], settings, onOutput);
+    return startExecutable(
+      'gunicorn',
+      [`--bind=${LOOPBACK_HOST}:${port}`, ...args],
+      settings,
+      onOutput,
+    );
   }
 
   const api = startGunicorn(apiPort, API_ARGUMENTS);

@@ -18,7 +18,7 @@ import {
 
 const RAISED_CODE_LIMIT = '100000/hour';
 
-export interface StackOptions {
+interface StackOptions {
   /** Must hold DATABASE_URL, REDIS_URL and MEDIA_DIRECTORY. Other entries replace defaults. */
   settings: ServerSettings;
   /** The address that the proxy listens on. Every other listener stays on loopback. */
@@ -34,7 +34,6 @@ export interface Stack {
   url: string;
   /** The API's own address. Requests to it bypass the fault rules and the request log. */
   apiUrl: string;
-  socketUrl: string;
   settings: ServerSettings;
   /** Calls `apiUrl` with the integration key. */
   integration: ApiClient;
@@ -106,7 +105,6 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   return {
     url: proxy.url,
     apiUrl,
-    socketUrl,
     settings,
     integration: createApiClient(apiUrl, settings.INTEGRATION_API_KEY),
     mail,

@@ -7,16 +7,13 @@ import { LOCAL_POSTGRES_URL, LOCAL_REDIS_URL } from './addresses';
 import { dropDatabase, ensureDatabase, replaceDatabaseName } from './postgres';
 import { checkRedis, deleteRedisKeys } from './redis';
 import type { ServerSettings } from './serverProcesses';
-import { type Stack, type StackOptions, startStack } from './startStack';
+import { type Stack, startStack } from './startStack';
 
 /**
  * Starts a stack with its own database, Redis key prefix, media directory and ports, all of which
  * `stop` removes. `overrides` replaces any server setting.
  */
-export async function startTemporaryStack(
-  overrides: ServerSettings = {},
-  options: Omit<StackOptions, 'settings'> = {},
-): Promise<Stack> {
+export async function startTemporaryStack(overrides: ServerSettings = {}): Promise<Stack> {
   const postgresUrl = process.env.TEST_DATABASE_URL ?? LOCAL_POSTGRES_URL;
   const redisUrl = process.env.TEST_REDIS_URL ?? LOCAL_REDIS_URL;
   const name = `bluetag_stack_${randomBytes(6).toString('hex')}`;
@@ -39,7 +36,7 @@ export async function startTemporaryStack(
     MEDIA_DIRECTORY: mediaDirectory,
     ...overrides,
   };
-  const stack = await startStack({ ...options, settings });
+  const stack = await startStack({ settings });
   startupCleanup.defer(stack.stop);
 
   const cleanup = startupCleanup.move();

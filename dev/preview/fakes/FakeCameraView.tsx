@@ -6,14 +6,12 @@ interface FakeCameraViewProps {
   imageUri: string;
   isTorchOn: boolean;
   onReady?(): void;
-  onError(): void;
 }
 
 export function FakeCameraView({
   imageUri,
   isTorchOn,
   onReady,
-  onError,
 }: FakeCameraViewProps): ReactElement {
   if (getSettings().shouldFailRender) throw new Error('render failed: shouldFailRender is set');
 
@@ -21,7 +19,7 @@ export function FakeCameraView({
     <img
       src={imageUri}
       alt=""
-      onLoad={() => (getSettings().shouldFailCameraStart ? onError() : onReady?.())}
+      onLoad={() => onReady?.()}
       style={{
         position: 'absolute',
         inset: 0,

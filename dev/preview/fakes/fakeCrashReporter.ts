@@ -1,14 +1,5 @@
-import type { CrashReporter, ErrorReport } from '@/lib/device/Device';
-
-const STORAGE_KEY = 'errorReports';
-
-export function getErrorReports(): ErrorReport[] {
-  return JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '[]');
-}
+import type { CrashReporter } from '@/lib/device/Device';
 
 export const fakeCrashReporter: CrashReporter = {
-  reportError(report) {
-    console.info('Error report:', report);
-    sessionStorage.setItem(STORAGE_KEY, JSON.stringify([...getErrorReports(), report]));
-  },
+  reportError: (report) => console.info('Error report:', report),
 };

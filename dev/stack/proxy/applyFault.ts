@@ -53,7 +53,7 @@ export async function applyFault(exchange: Exchange, fault: Fault): Promise<void
       exchange.body.resume();
       return;
     case 'html_response':
-      return sendText(exchange, fault.status, 'text/html', fault.html ?? CAPTIVE_PORTAL_HTML);
+      return sendText(exchange, fault.status, 'text/html', CAPTIVE_PORTAL_HTML);
     case 'json_response':
       return sendJson(exchange, fault.status, fault.json);
     case 'truncate_request':

@@ -7,11 +7,7 @@ import { z } from 'zod';
 
 import type { RequestLogEntry } from './requestLog';
 
-const outboxItemSchema = z.looseObject({
-  id: z.string(),
-  kind: z.string(),
-  payload: z.record(z.string(), z.unknown()),
-});
+const outboxItemSchema = z.looseObject({ id: z.string(), kind: z.string() });
 const outboxBodySchema = z.union([
   z.object({ items: z.array(outboxItemSchema) }).transform((batch) => batch.items),
   outboxItemSchema.transform((item) => [item]),

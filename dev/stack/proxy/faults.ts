@@ -5,11 +5,9 @@ export interface Rejection {
   reason?: string;
 }
 
-/** Selects outbox items. An omitted field matches every item. */
-export interface ItemFilter {
+export interface ItemRejection extends Rejection {
+  /** If omitted, an item of any kind matches. */
   itemKind?: string;
-  checklistId?: string;
-  questionId?: string;
 }
 
 export type Fault =
@@ -21,14 +19,14 @@ export type Fault =
   | { kind: 'drop_response' }
   /** Keeps the connection open without contacting the server. */
   | { kind: 'no_response' }
-  | { kind: 'html_response'; status: number; html?: string }
+  | { kind: 'html_response'; status: number }
   | { kind: 'json_response'; status: number; json: unknown }
   /** Sends the server `byteCount` bytes of the request body, then closes both connections. */
   | { kind: 'truncate_request'; byteCount: number }
   /** Sends the client `byteCount` bytes of the response body, then closes the connection. */
   | { kind: 'truncate_response'; byteCount: number }
   /** Rejects the first matching item of an outbox request and forwards the other items. */
-  | ({ kind: 'reject_item' } & ItemFilter & Rejection)
+  | ({ kind: 'reject_item' } & ItemRejection)
   | ({ kind: 'reject_upload' } & Rejection);
 
 export interface FaultRule {

@@ -29,7 +29,7 @@ export async function sendHeaders(
   response.writeHead(status, { ...omit(headers, ['keep-alive']), connection: 'close' });
 }
 
-export async function sendResponse(
+async function sendResponse(
   exchange: Exchange,
   status: number,
   headers: OutgoingHttpHeaders,

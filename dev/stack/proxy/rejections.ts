@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { omit } from 'es-toolkit';
 
 import type { Exchange, OutboxItem } from './exchange';
-import type { ItemFilter, Rejection } from './faults';
+import type { ItemRejection, Rejection } from './faults';
 import { relayResponse, sendJson, sendUpstream } from './forwarding';
 
 const DEFAULT_ITEM_REJECTION: Required<Rejection> = {
@@ -19,13 +19,8 @@ const DEFAULT_UPLOAD_REJECTION: Required<Rejection> = {
   reason: 'The server refused this photo',
 };
 
-export function findItemIndex(items: OutboxItem[], filter: ItemFilter): number {
-  return items.findIndex(
-    ({ kind, payload }) =>
-      (filter.itemKind === undefined || filter.itemKind === kind) &&
-      (filter.checklistId === undefined || filter.checklistId === payload.checklistId) &&
-      (filter.questionId === undefined || filter.questionId === payload.questionId),
-  );
+export function findItemIndex(items: OutboxItem[], { itemKind }: ItemRejection): number {
+  return items.findIndex(({ kind }) => itemKind === undefined || itemKind === kind);
 }
 
 export function rejectUpload(exchange: Exchange, rejection: Rejection): Promise<void> {
@@ -33,7 +28,7 @@ export function rejectUpload(exchange: Exchange, rejection: Rejection): Promise<
   return sendJson(exchange, status, { photoId: posix.basename(exchange.path), code, reason });
 }
 
-export async function rejectItem(exchange: Exchange, fault: ItemFilter & Rejection): Promise<void> {
+export async function rejectItem(exchange: Exchange, fault: ItemRejection): Promise<void> {
   const { status, code, reason } = { ...DEFAULT_ITEM_REJECTION, ...fault };
   const index = findItemIndex(exchange.items, fault);
   const rejection = { itemId: exchange.items[index]?.id, code, reason, record: null };

@@ -16,7 +16,7 @@ import { createPanelRouter, type PanelOptions } from './panelRouter';
 import { RequestLog, type RequestLogEntry } from './requestLog';
 import { type RuleHandle, RuleSet } from './ruleSet';
 
-export interface FaultProxyOptions extends PanelOptions {
+interface FaultProxyOptions extends PanelOptions {
   host: string;
   port: number;
   apiUrl: string;
