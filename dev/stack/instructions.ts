@@ -5,7 +5,7 @@ import type { TestLogin } from './proxy/panelRouter';
 const LABEL_WIDTH = 14;
 const EMAIL_WIDTH = 24;
 
-function getPhoneInstructions({ DEV_HOST, DEV_METRO_PORT }: DevSettings): string[] {
+function getDeviceInstructions({ DEV_HOST, DEV_METRO_PORT }: DevSettings): string[] {
   if (DEV_HOST === LOOPBACK_HOST) {
     return [
       "Restart with DEV_HOST set to this computer's LAN address, for example",
@@ -30,7 +30,7 @@ export function formatInstructions(
       ...logins.map(({ email, description }) => email.padEnd(EMAIL_WIDTH) + description),
       "Each sign-in code appears here and in the preview's panel.",
     ],
-    Phone: getPhoneInstructions(settings),
+    Phone: getDeviceInstructions(settings),
     API: [`http://${settings.DEV_HOST}:${settings.DEV_API_PORT}, logging to ${serverLogPath}`],
     Stop: ['Ctrl-C'],
   };

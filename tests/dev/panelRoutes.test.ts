@@ -37,8 +37,8 @@ test('selecting a mode removes the previous one', async ({ proxy }) => {
   expect((await fetch(`${proxy.url}/sync`)).status).toBe(200);
 });
 
-test('refuse mode returns to none after rejecting one item', async ({ proxy }) => {
-  await setFaultMode(proxy, 'refuse');
+test('reject mode returns to none after rejecting one item', async ({ proxy }) => {
+  await setFaultMode(proxy, 'reject');
 
   const response = await sendJson(`${proxy.url}/outbox`, 'POST', buildItem('a'));
 

@@ -45,7 +45,7 @@ describe('a running session', () => {
     await expectAnswerToArrive(teammate, checklistId);
   });
 
-  test('receives an answer after its connection was cut', async ({
+  test('receives an answer after its connection was closed', async ({
     proxy,
     checklistId,
     teammate,

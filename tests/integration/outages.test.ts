@@ -36,7 +36,7 @@ beforeAll(async () => {
   stack = await startTemporaryStack({ PGSSLMODE: 'disable' }).finally(vi.unstubAllEnvs);
 });
 
-afterEach(restoreConnections);
+afterEach(allowAllConnections);
 
 afterAll(async () => {
   await stack?.stop();
@@ -44,9 +44,9 @@ afterAll(async () => {
   await redisRelay.stop();
 });
 
-function restoreConnections() {
-  postgresRelay.restore();
-  redisRelay.restore();
+function allowAllConnections() {
+  postgresRelay.allowConnections();
+  redisRelay.allowConnections();
 }
 
 /** The newest child of the gunicorn master is its only worker. The master replaces it. */
@@ -85,7 +85,10 @@ async function expectStoredOnce({ session, checklistId, photo }) {
 
 describe.for([
   { name: 'a killed gunicorn worker', causeOutage: killApiWorker },
-  { name: 'a cut connection to PostgreSQL', causeOutage: () => postgresRelay.cut() },
+  {
+    name: 'a dropped connection to PostgreSQL',
+    causeOutage: () => postgresRelay.blockConnections(),
+  },
 ])('$name loses and duplicates nothing', ({ causeOutage }) => {
   async function syncThroughOutage(scheduleOutage) {
     const backlog = await createSessionWithBacklog();
@@ -93,7 +96,7 @@ describe.for([
     scheduleOutage();
     await syncUntilIdle(backlog.session);
     expect(stack.proxy.getRequests().some(({ status }) => status !== 200)).toBe(true);
-    restoreConnections();
+    allowAllConnections();
     // A replacement worker can take longer to start than a device's request timeout.
     await waitFor(() => stack.integration.GET('/health'));
     await syncUntilIdle(backlog.session);
@@ -122,10 +125,10 @@ describe.for([
   );
 });
 
-describe('a cut connection to Redis', () => {
+describe('a dropped connection to Redis', () => {
   test('does not fail the sync that it interrupts', async () => {
     const backlog = await createSessionWithBacklog();
-    postgresRelay.onNextMessage('INSERT INTO answers', redisRelay.cut);
+    postgresRelay.onNextMessage('INSERT INTO answers', redisRelay.blockConnections);
 
     await syncUntilIdle(backlog.session);
 
@@ -142,8 +145,8 @@ describe('a cut connection to Redis', () => {
     const teammate = await createSyncedSession(members[1]);
     await startLiveUpdates(stack.proxy, session);
 
-    redisRelay.cut();
-    redisRelay.restore();
+    redisRelay.blockConnections();
+    redisRelay.allowConnections();
 
     // Events are not replayed, so the teammate writes until the server has subscribed again.
     await waitFor(async () => {

@@ -41,27 +41,27 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
   });
 
-  test('holds the device adapters', () => {
+  test('contains the device adapters', () => {
     expect(sourcePaths).toContain('/adapters/createDeviceAdapters.ts');
   });
 
-  test('holds no development or test code', () => {
+  test('contains no development or test code', () => {
     const toolingPattern = /^\/(dev|tests|benchmarks)\/|\.test\.tsx?$/;
 
     expect(sourcePaths.filter((sourcePath) => toolingPattern.test(sourcePath))).toEqual([]);
   });
 
-  test('holds no library that is meant for Node or the browser', () => {
+  test('contains no library that is meant for Node or the browser', () => {
     const libraryPattern = /\/node_modules\/(ws|react-dom|react-native-web)\//;
 
     expect(sourcePaths.filter((sourcePath) => libraryPattern.test(sourcePath))).toEqual([]);
   });
 
-  test('holds the API URL', () => {
+  test('contains the API URL', () => {
     expect(bundle.includes(API_URL)).toBe(true);
   });
 
-  test('holds no test login', () => {
+  test('contains no test login', () => {
     expect(DEMO_LOGINS.filter(({ email }) => bundle.includes(email))).toEqual([]);
   });
 });
@@ -69,7 +69,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 describe('a release export', () => {
   const unusedDirectory = createTemporaryDirectory();
 
-  test.each([undefined, 'http://bluetag.example.org'])('refuses the API URL %s', async (apiUrl) => {
+  test.each([undefined, 'http://bluetag.example.org'])('rejects the API URL %s', async (apiUrl) => {
     await expect(exportBundles(unusedDirectory, apiUrl)).rejects.toThrow(
       'requires an https:// EXPO_PUBLIC_API_URL',
     );

@@ -18,12 +18,12 @@ export interface DemoTemplate extends Omit<Schemas['TemplateInput'], 'sections'>
 type QuestionDraft = Omit<DemoQuestion, 'id'>;
 type QuestionOptions = Partial<Pick<DemoQuestion, 'required' | 'diagramNames' | 'sampleValues'>>;
 
-export function askYesNo(text: string, options: QuestionOptions = {}): QuestionDraft {
+export function buildYesNoQuestion(text: string, options: QuestionOptions = {}): QuestionDraft {
   const defaults = { required: true, diagramNames: [], sampleValues: ['yes'] };
   return { text, type: 'yes_no_na', ...defaults, ...options };
 }
 
-export function askText(text: string, options: QuestionOptions): QuestionDraft {
+export function buildTextQuestion(text: string, options: QuestionOptions): QuestionDraft {
   return { text, type: 'text', required: true, diagramNames: [], sampleValues: [], ...options };
 }
 

@@ -13,7 +13,7 @@ const FAULT_MODES: { value: FaultMode; label: string; description: string }[] = 
   { value: 'none', label: 'Normal', description: 'Every request reaches the server.' },
   { value: 'delay', label: 'Delay', description: 'Every request is slow.' },
   { value: 'drop', label: 'Drop', description: 'Requests end without a response.' },
-  { value: 'refuse', label: 'Refuse', description: 'The next change is refused when it syncs.' },
+  { value: 'reject', label: 'Refuse', description: 'The next change is refused when it syncs.' },
 ];
 
 export function ServerCard(): ReactElement {

@@ -5,7 +5,7 @@ import type { SignInCode } from '../mailCatcher';
 import type { FaultRule } from './faults';
 import type { RuleHandle, RuleSet } from './ruleSet';
 
-const faultModeSchema = z.object({ faultMode: z.enum(['none', 'delay', 'drop', 'refuse']) });
+const faultModeSchema = z.object({ faultMode: z.enum(['none', 'delay', 'drop', 'reject']) });
 
 type FaultMode = z.infer<typeof faultModeSchema>['faultMode'];
 
@@ -13,7 +13,7 @@ const RULE_BY_FAULT_MODE: Record<FaultMode, FaultRule | null> = {
   none: null,
   delay: { fault: { kind: 'delay', durationMs: 3000 } },
   drop: { fault: { kind: 'drop_request' } },
-  refuse: { fault: { kind: 'reject_item' }, maxCount: 1 },
+  reject: { fault: { kind: 'reject_item' }, maxCount: 1 },
 };
 
 export interface TestLogin {

@@ -3,23 +3,23 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import { LOOPBACK_HOST } from '@/dev/stack/addresses';
 
-export interface TcpRelay {
+interface TcpRelay {
   /** The service's URL, with the relay's host and port. */
   url: string;
   /** Calls `callback` once, when a client has sent `text` and cannot have received the reply. */
   onNextMessage(text: string, callback: () => void): void;
-  /** Closes every connection, and refuses new ones until `restore` is called. */
-  cut(): void;
-  restore(): void;
+  /** Closes every connection, and refuses new ones until `allowConnections` is called. */
+  blockConnections(): void;
+  allowConnections(): void;
   stop(): Promise<void>;
 }
 
-/** Forwards a loopback port to a service, so that a test can cut only its own connections. */
+/** Forwards a loopback port to a service, so that a test can close only its own connections. */
 export async function startTcpRelay(serviceUrl: string, defaultPort: number): Promise<TcpRelay> {
   const { hostname, port } = new URL(serviceUrl);
   const clients = new Set<Socket>();
   let trigger: { text: string; callback: () => void } | null = null;
-  let isCut = false;
+  let isBlocked = false;
 
   function checkTrigger(chunk: Buffer): void {
     if (!trigger || !chunk.includes(trigger.text)) return;
@@ -41,13 +41,13 @@ export async function startTcpRelay(serviceUrl: string, defaultPort: number): Pr
     for (const socket of [client, upstream]) socket.on('error', () => client.destroy());
   }
 
-  function cut(): void {
-    isCut = true;
+  function blockConnections(): void {
+    isBlocked = true;
     for (const client of clients) client.destroy();
   }
 
   const server = createServer({ noDelay: true }, (client) =>
-    isCut ? client.destroy() : forwardConnection(client),
+    isBlocked ? client.destroy() : forwardConnection(client),
   );
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   const url = new URL(serviceUrl);
@@ -59,11 +59,11 @@ export async function startTcpRelay(serviceUrl: string, defaultPort: number): Pr
       trigger = { text, callback };
     },
     cut,
-    restore() {
-      isCut = false;
+    allowConnections() {
+      isBlocked = false;
     },
     async stop() {
-      cut();
+      blockConnections();
       await once(server.close(), 'close');
     },
   };
