@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, saveYesAnswers } from '@/tests/support/app/actions';
+import { pressButton } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import { renderApp } from '@/tests/support/app/renderApp';
 
 describe('launch', () => {

@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
-import { pressButton, saveYesAnswers } from '@/tests/support/app/actions';
+import { pressButton } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import { renderApp } from '@/tests/support/app/renderApp';
 
 test('counts the rejected changes', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { addPhoto } from '@/lib/photos/editPhotos';
-import { pressButton, saveYesAnswers } from '@/tests/support/app/actions';
+import { pressButton } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import { renderApp } from '@/tests/support/app/renderApp';
 import { buildJpegBytes, USER } from '@/tests/support/fakeServer/records';
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { pressButton } from '@/tests/support/app/actions';
-import { DOORS_QUESTION, renderCamera, takePhoto } from '@/tests/support/app/media';
+import { renderCamera, takePhoto } from '@/tests/support/app/cameraScreen';
+import { DOORS_QUESTION } from '@/tests/support/app/deviceData';
 import { renderApp } from '@/tests/support/app/renderApp';
 
 async function addTeammatePhotos(app, photoCount) {

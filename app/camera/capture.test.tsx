@@ -1,16 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/app/actions';
-import { pressTwice } from '@/tests/support/app/checklistActions';
+import { pressButton, pressTwice, waitForRoute } from '@/tests/support/app/actions';
+import { renderCamera, takePhoto } from '@/tests/support/app/cameraScreen';
+import { failStatements } from '@/tests/support/app/databaseFaults';
 import {
   DOORS_QUESTION,
-  failStatements,
   listStoredPhotos,
   listTemporaryFiles,
-  renderCamera,
-  takePhoto,
-  waitForRoute,
-} from '@/tests/support/app/media';
+} from '@/tests/support/app/deviceData';
 import { buildJpegBytes } from '@/tests/support/fakeServer/records';
 
 describe('capture', () => {

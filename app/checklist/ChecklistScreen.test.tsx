@@ -3,13 +3,11 @@ import { range } from 'es-toolkit';
 import { RefreshControl } from 'react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
+import { getChoice, renderChecklist, withinQuestion } from '@/tests/support/app/checklistActions';
 import {
   createServerWithAnswers,
   createServerWithQuestions,
-  getChoice,
-  renderChecklist,
-  withinQuestion,
-} from '@/tests/support/app/checklistActions';
+} from '@/tests/support/fakeServer/presets';
 
 test('opens offline with the equipment, the title and the progress', async () => {
   await renderChecklist({ isOnline: false, server: createServerWithAnswers({ doors: 'yes' }) });

@@ -2,14 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { LIGHT_THEME } from '@/constants/theme';
 import { pressButton } from '@/tests/support/app/actions';
+import { renderChecklist, selectChoice } from '@/tests/support/app/checklistActions';
+import { renderApp } from '@/tests/support/app/renderApp';
 import {
   COMPLETE_ANSWERS,
   createServerWithAnswers,
   createServerWithQuestions,
-  renderChecklist,
-  selectChoice,
-} from '@/tests/support/app/checklistActions';
-import { renderApp } from '@/tests/support/app/renderApp';
+} from '@/tests/support/fakeServer/presets';
 
 const HIGHLIGHT_STYLE = { borderColor: LIGHT_THEME.colors.primary };
 

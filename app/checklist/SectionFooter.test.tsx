@@ -1,13 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
-import {
-  createServerWithAnswers,
-  getChoice,
-  listOutboxItems,
-  renderChecklist,
-  selectChoice,
-} from '@/tests/support/app/checklistActions';
+import { getChoice, renderChecklist, selectChoice } from '@/tests/support/app/checklistActions';
+import { listOutboxItems } from '@/tests/support/app/deviceData';
+import { createServerWithAnswers } from '@/tests/support/fakeServer/presets';
 
 test("Mark the rest N/A answers only the section's unanswered Yes/No questions", async () => {
   const server = createServerWithAnswers({ guard: 'no' });

@@ -4,14 +4,14 @@ import dayjs from 'dayjs';
 import { LIGHT_THEME } from '@/constants/theme';
 import { pressButton } from '@/tests/support/app/actions';
 import {
-  createServerWithAnswers,
-  fillDisk,
   getChoice,
-  listOutboxItems,
   renderChecklist,
   selectChoice,
   withinQuestion,
 } from '@/tests/support/app/checklistActions';
+import { fillDisk } from '@/tests/support/app/databaseFaults';
+import { listOutboxItems } from '@/tests/support/app/deviceData';
+import { createServerWithAnswers } from '@/tests/support/fakeServer/presets';
 
 const CAPTURED_AT = dayjs().hour(9).minute(40).toISOString();
 

@@ -1,17 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/app/actions';
+import { pressButton, pressTwice } from '@/tests/support/app/actions';
 import {
   confirmSubmit,
-  createServerWithAnswers,
-  createServerWithQuestions,
-  fillDisk,
-  listOutboxItems,
-  pressTwice,
   renderChecklist,
   scrollQuestionList,
   typeDraft,
 } from '@/tests/support/app/checklistActions';
+import { fillDisk } from '@/tests/support/app/databaseFaults';
+import { listOutboxItems } from '@/tests/support/app/deviceData';
+import {
+  createServerWithAnswers,
+  createServerWithQuestions,
+} from '@/tests/support/fakeServer/presets';
 
 const FIELD_LABEL = 'Record the motor amps';
 const EXPECTED_ITEM = { payload: { questionId: 'amps', field: 'value', content: '12.4 A' } };

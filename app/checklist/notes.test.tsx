@@ -1,12 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { fillField } from '@/tests/support/app/actions';
-import {
-  listOutboxItems,
-  renderChecklist,
-  typeDraft,
-  withinQuestion,
-} from '@/tests/support/app/checklistActions';
+import { renderChecklist, typeDraft, withinQuestion } from '@/tests/support/app/checklistActions';
+import { listOutboxItems } from '@/tests/support/app/deviceData';
 
 const NOTE_LABEL = 'Note on 1.1';
 

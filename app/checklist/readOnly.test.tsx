@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
 import {
-  COMPLETE_ANSWERS,
   confirmSubmit,
-  createServerWithAnswers,
   pressGuardedButton,
   renderChecklist,
   selectChoice,
   withinQuestion,
 } from '@/tests/support/app/checklistActions';
+import { COMPLETE_ANSWERS, createServerWithAnswers } from '@/tests/support/fakeServer/presets';
 
 const REMOVALS = [
   {

@@ -3,16 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { addPhoto } from '@/lib/photos/editPhotos';
 import { pressButton } from '@/tests/support/app/actions';
 import {
-  ANSWERS_CHANGED,
-  COMPLETE_ANSWERS,
   confirmSubmit,
-  createServerWithAnswers,
   getChoice,
-  NEWER_ANSWER,
   renderChecklist,
   selectChoice,
   withinQuestion,
 } from '@/tests/support/app/checklistActions';
+import {
+  ANSWERS_CHANGED,
+  COMPLETE_ANSWERS,
+  createServerWithAnswers,
+  NEWER_ANSWER,
+} from '@/tests/support/fakeServer/presets';
 import { buildJpegBytes } from '@/tests/support/fakeServer/records';
 
 describe('a rejected answer', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, saveYesAnswers, signIn } from '@/tests/support/app/actions';
+import { pressButton, signIn } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import { renderApp } from '@/tests/support/app/renderApp';
 import { TEAMMATE, USER } from '@/tests/support/fakeServer/records';
 

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/app/actions';
-import { DOORS_QUESTION, listStoredPhotos, waitForRoute } from '@/tests/support/app/media';
-import { renderApp } from '@/tests/support/app/renderApp';
+import { pressButton, waitForRoute } from '@/tests/support/app/actions';
 import {
   answerRequiredQuestions,
   attachPhoto,
+  DOORS_QUESTION,
+  listStoredPhotos,
   submitFirstChecklist,
-} from '@/tests/support/app/syncScreen';
+} from '@/tests/support/app/deviceData';
+import { renderApp } from '@/tests/support/app/renderApp';
 
 function openViewer(app, photoId) {
   return app.navigate('PhotoViewer', { ...DOORS_QUESTION, photoId });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveYesAnswers } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import { renderProjectDetail } from '@/tests/support/app/projectDetail';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
 

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { fillField, pressButton, saveYesAnswers } from '@/tests/support/app/actions';
+import { fillField, pressButton } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import {
   createServerWithTwoTypes,
   expectRowTags,

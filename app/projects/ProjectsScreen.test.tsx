@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { recordChecklistOpened } from '@/lib/checklists/lastOpenedChecklist';
-import { pressButton, saveYesAnswers } from '@/tests/support/app/actions';
+import { pressButton } from '@/tests/support/app/actions';
+import { saveYesAnswers } from '@/tests/support/app/deviceData';
 import { pullToRefresh } from '@/tests/support/app/pullToRefresh';
 import { renderApp } from '@/tests/support/app/renderApp';
 import {

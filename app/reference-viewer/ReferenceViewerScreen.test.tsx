@@ -3,7 +3,8 @@ import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { pressButton } from '@/tests/support/app/actions';
-import { DOORS_QUESTION, fireGesture } from '@/tests/support/app/media';
+import { DOORS_QUESTION } from '@/tests/support/app/deviceData';
+import { fireGesture } from '@/tests/support/app/fireGesture';
 import { renderApp } from '@/tests/support/app/renderApp';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
 import { buildQuestion, buildTemplate } from '@/tests/support/fakeServer/records';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton } from '@/tests/support/app/actions';
-import { failStatements, waitForRoute } from '@/tests/support/app/media';
+import { pressButton, waitForRoute } from '@/tests/support/app/actions';
+import { failStatements } from '@/tests/support/app/databaseFaults';
 import { createServerWithTwoTypes } from '@/tests/support/app/projectDetail';
 import { renderApp } from '@/tests/support/app/renderApp';
 import { buildChecklist, buildEquipment, buildProject } from '@/tests/support/fakeServer/records';

@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/app/actions';
+import { pressButton, pressTwice } from '@/tests/support/app/actions';
+import {
+  findGuardedButton,
+  pressGuardedButton,
+  renderChecklist,
+  selectChoice,
+} from '@/tests/support/app/checklistActions';
+import { fillDisk } from '@/tests/support/app/databaseFaults';
+import { listOutboxItems } from '@/tests/support/app/deviceData';
 import {
   COMPLETE_ANSWERS,
   createServerWithAnswers,
   createServerWithQuestions,
-  fillDisk,
-  findGuardedButton,
-  listOutboxItems,
   NEWER_ANSWER,
-  pressGuardedButton,
-  pressTwice,
-  renderChecklist,
-  selectChoice,
-} from '@/tests/support/app/checklistActions';
+} from '@/tests/support/fakeServer/presets';
 
 const SUBMIT_LABEL = 'Sign off and submit';
 

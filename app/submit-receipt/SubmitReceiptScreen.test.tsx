@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { createListCriteria } from '@/lib/projects/filterChecklists';
-import { pressButton } from '@/tests/support/app/actions';
+import { pressButton, pressTwice } from '@/tests/support/app/actions';
 import {
-  ANSWERS_CHANGED,
-  COMPLETE_ANSWERS,
   confirmSubmit,
-  createServerWithAnswers,
-  createServerWithQuestions,
   findGuardedButton,
   pressGuardedButton,
-  pressTwice,
   renderChecklist,
   selectChoice,
 } from '@/tests/support/app/checklistActions';
 import { renderApp } from '@/tests/support/app/renderApp';
+import {
+  ANSWERS_CHANGED,
+  COMPLETE_ANSWERS,
+  createServerWithAnswers,
+  createServerWithQuestions,
+} from '@/tests/support/fakeServer/presets';
 import { buildChecklist, buildEquipment } from '@/tests/support/fakeServer/records';
 
 /** Submits checklist-1 offline, above Project detail. */

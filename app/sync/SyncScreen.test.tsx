@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, saveYesAnswers } from '@/tests/support/app/actions';
-import { pullToRefresh } from '@/tests/support/app/pullToRefresh';
+import { pressButton } from '@/tests/support/app/actions';
 import {
   answerRequiredQuestions,
   attachPhoto,
-  renderSyncScreen,
+  saveYesAnswers,
   submitFirstChecklist,
-} from '@/tests/support/app/syncScreen';
+} from '@/tests/support/app/deviceData';
+import { pullToRefresh } from '@/tests/support/app/pullToRefresh';
+import { renderSyncScreen } from '@/tests/support/app/syncScreen';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
 
 /** Holds each request with `method` until the returned function is called. */

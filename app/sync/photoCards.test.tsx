@@ -5,11 +5,9 @@ import { pressButton } from '@/tests/support/app/actions';
 import {
   answerRequiredQuestions,
   attachPhoto,
-  getActionLabels,
-  renderSyncScreen,
   submitFirstChecklist,
-  waitForStatus,
-} from '@/tests/support/app/syncScreen';
+} from '@/tests/support/app/deviceData';
+import { getActionLabels, renderSyncScreen, waitForStatus } from '@/tests/support/app/syncScreen';
 
 async function renderFailedPhoto() {
   const app = await renderSyncScreen();

@@ -2,14 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { getAnswers } from '@/lib/answers/answerRows';
-import { pressButton, saveYesAnswers } from '@/tests/support/app/actions';
+import { pressButton } from '@/tests/support/app/actions';
 import {
   answerRequiredQuestions,
-  getActionLabels,
-  renderSyncScreen,
   saveFirstAnswer,
-  waitForStatus,
-} from '@/tests/support/app/syncScreen';
+  saveYesAnswers,
+} from '@/tests/support/app/deviceData';
+import { getActionLabels, renderSyncScreen, waitForStatus } from '@/tests/support/app/syncScreen';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
 import { buildQuestion, buildTemplate } from '@/tests/support/fakeServer/records';
 

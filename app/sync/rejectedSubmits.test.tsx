@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
-import {
-  answerRequiredQuestions,
-  getActionLabels,
-  renderSyncScreen,
-  submitFirstChecklist,
-  waitForStatus,
-} from '@/tests/support/app/syncScreen';
+import { answerRequiredQuestions, submitFirstChecklist } from '@/tests/support/app/deviceData';
+import { getActionLabels, renderSyncScreen, waitForStatus } from '@/tests/support/app/syncScreen';
 
 /** A teammate changed Yes to No before the user's submit reached the server. */
 async function renderRejectedSubmit() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/app/actions';
-import { DOORS_QUESTION } from '@/tests/support/app/media';
+import { DOORS_QUESTION } from '@/tests/support/app/deviceData';
 import { renderApp } from '@/tests/support/app/renderApp';
 
 describe.each([

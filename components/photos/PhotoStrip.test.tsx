@@ -2,13 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { pressButton } from '@/tests/support/app/actions';
-import { DOORS_QUESTION, failStatements, listStoredPhotos } from '@/tests/support/app/media';
-import { renderApp } from '@/tests/support/app/renderApp';
+import { failStatements } from '@/tests/support/app/databaseFaults';
 import {
   answerRequiredQuestions,
   attachPhoto,
+  DOORS_QUESTION,
+  listStoredPhotos,
   submitFirstChecklist,
-} from '@/tests/support/app/syncScreen';
+} from '@/tests/support/app/deviceData';
+import { renderApp } from '@/tests/support/app/renderApp';
 import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
 
 async function renderChecklist({ teammatePhotoCount = 0, isOnline = false } = {}) {

@@ -1,6 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { saveAnswer } from '@/lib/answers/saveAnswer';
 import { SIGN_IN_CODE } from '@/tests/support/fakeServer/fakeServer';
 import { USER } from '@/tests/support/fakeServer/records';
 
@@ -30,15 +29,15 @@ export async function signIn(email = USER.email) {
   await submitCode();
 }
 
-/** Saves through lib/, without opening the checklist. */
-export function saveYesAnswers(
-  app: RenderedApp,
-  questionIds: string[],
-  checklistId = 'checklist-1',
-) {
-  return app.runWithSession(async (session) => {
-    for (const questionId of questionIds) {
-      await saveAnswer(session, { checklistId, questionId, field: 'value', content: 'yes' });
-    }
+/** Presses twice with no render in between. */
+export function pressTwice(element) {
+  const event = { persist: () => {}, nativeEvent: {} };
+  return act(() => {
+    element.props.onClick(event);
+    element.props.onClick(event);
   });
+}
+
+export function waitForRoute(app: RenderedApp, name: string) {
+  return waitFor(() => expect(app.getCurrentRoute().name).toBe(name));
 }

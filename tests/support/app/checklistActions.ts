@@ -1,35 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
-
-import { selectOutboxItems } from '@/lib/outbox/outboxItems';
-import { createFakeServerWithProject } from '@/tests/support/fakeServer/fakeServer';
-import { buildQuestion, buildTemplate } from '@/tests/support/fakeServer/records';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { pressButton } from './actions';
-import { renderApp, type RenderedApp } from './renderApp';
-
-export const NEWER_ANSWER = { code: 'newer_answer', reason: 'Newer answer by another team member' };
-export const ANSWERS_CHANGED = {
-  code: 'answers_changed',
-  reason: 'Answers changed before your sign-off was recorded',
-};
-
-/** The teammate's values for the default template's required questions. */
-export const COMPLETE_ANSWERS = { doors: 'yes', filters: 'yes', guard: 'na', amps: '12.4 A' };
-
-export function createServerWithAnswers(valuesByQuestionId: Record<string, string>) {
-  const server = createFakeServerWithProject();
-  for (const [questionId, content] of Object.entries(valuesByQuestionId)) {
-    server.addAnswer({ questionId, content });
-  }
-  return server;
-}
-
-/** The template has one section with the questions q1 to q`questionCount`. */
-export function createServerWithQuestions(questionCount: number, overrides = {}) {
-  const questions = range(questionCount).map((index) => buildQuestion(`q${index + 1}`, overrides));
-  return createFakeServerWithProject(buildTemplate({}, { Checks: questions }));
-}
+import { renderApp } from './renderApp';
 
 /** Launches the app and opens checklist-1. */
 export async function renderChecklist({ params = {}, ...options } = {}) {
@@ -85,30 +57,4 @@ export async function confirmSubmit() {
   await pressButton('Submit');
   await pressGuardedButton('Sign off and submit');
   await screen.findByRole('heading', { name: 'Signed off' });
-}
-
-/** Presses twice with no render in between. */
-export function pressTwice(element) {
-  const event = { persist: () => {}, nativeEvent: {} };
-  return act(() => {
-    element.props.onClick(event);
-    element.props.onClick(event);
-  });
-}
-
-export function listOutboxItems(app: RenderedApp) {
-  return app.runWithSession(({ database }) => selectOutboxItems(database, 'true'));
-}
-
-/** Makes SQLite report a full disk for each new outbox item. Returns a function that frees space. */
-export async function fillDisk(app: RenderedApp) {
-  await app.runWithSession(async ({ database }) => {
-    // Without the trigger, a small row would still fit in the free space of an existing page.
-    await database.query('CREATE TABLE padding (bytes BLOB)');
-    await database.query(`CREATE TRIGGER pad_outbox AFTER INSERT ON outbox
-      BEGIN INSERT INTO padding VALUES (zeroblob(100000)); END`);
-    await database.query('PRAGMA max_page_count = 1');
-  });
-  return () =>
-    app.runWithSession(({ database }) => database.query('PRAGMA max_page_count = 1000000'));
 }
