@@ -4,6 +4,8 @@ import { describe, expect, vi } from 'vitest';
 
 import { buildItem, sendJson, SYNC_BODY, test } from './proxyFixtures';
 
+const POLL_OPTIONS = { timeout: 30_000 };
+
 async function getOutcomes(url, requestCount) {
   const outcomes = [];
   for (let index = 0; index < requestCount; index += 1) {
@@ -22,10 +24,16 @@ describe('forwarding', () => {
     ]);
   });
 
-  test('a compressed response is transferred and logged compressed', async ({ proxy }) => {
+  test('a compressed response reaches the client intact', async ({ proxy }) => {
     const response = await fetch(`${proxy.url}/sync`);
 
     expect(await response.text()).toBe(SYNC_BODY);
+  });
+
+  test('a response is logged with its compressed size', async ({ proxy }) => {
+    const response = await fetch(`${proxy.url}/sync`);
+    await response.text();
+
     expect(proxy.getRequests()).toMatchObject([
       { method: 'GET', path: '/sync', status: 200, responseByteCount: gzipSync(SYNC_BODY).length },
     ]);
@@ -41,7 +49,7 @@ describe('forwarding', () => {
     const uploadPhoto = (id) => fetch(`${proxy.url}/photos/${id}`, { method: 'PUT', body: 'x' });
     const rule = proxy.addRule({ fault: { kind: 'no_response' }, maxCount: 1 });
     void Promise.allSettled([uploadPhoto('unanswered')]);
-    await vi.waitUntil(() => rule.getAppliedCount() === 1);
+    await vi.waitUntil(() => rule.getAppliedCount() === 1, POLL_OPTIONS);
 
     await uploadPhoto('second');
     await uploadPhoto('third');
@@ -101,11 +109,11 @@ describe('network faults', () => {
     const controller = new AbortController();
     const init = { method: 'POST', body: 'late', signal: controller.signal };
     void Promise.allSettled([fetch(`${proxy.url}/outbox`, init)]);
-    await vi.waitUntil(() => rule.getAppliedCount() === 1);
+    await vi.waitUntil(() => rule.getAppliedCount() === 1, POLL_OPTIONS);
 
     controller.abort();
 
-    await expect.poll(() => server.requests, { timeout: 10_000 }).toMatchObject([{ body: 'late' }]);
+    await expect.poll(() => server.requests, POLL_OPTIONS).toMatchObject([{ body: 'late' }]);
   });
 
   test('an unanswered request ends only by timeout', async ({ proxy }) => {

@@ -22,10 +22,15 @@ test('the state holds the fault mode, the latest code and the logins', async ({ 
   expect(await getState(proxy)).toEqual(expected);
 });
 
-test('drop mode fails API requests but not panel requests', async ({ proxy }) => {
+test('drop mode fails API requests', async ({ proxy }) => {
   await setFaultMode(proxy, 'drop');
 
   await expect(fetch(`${proxy.url}/sync`)).rejects.toThrow('fetch failed');
+});
+
+test('drop mode does not affect panel requests', async ({ proxy }) => {
+  await setFaultMode(proxy, 'drop');
+
   expect(await getState(proxy)).toMatchObject({ faultMode: 'drop' });
 });
 

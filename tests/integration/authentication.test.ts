@@ -17,9 +17,10 @@ import {
   syncUntilIdle,
 } from '../support/session/sessionActions';
 import { attachJpeg } from '../support/stack/photos';
+import { waitFor } from '../support/stack/polling';
 import { addMember } from '../support/stack/projects';
 import { fetchHistory } from '../support/stack/serverState';
-import { test, waitFor } from '../support/stack/stackTest';
+import { test } from '../support/stack/stackTest';
 import { listRequests, runBeforeNextResponse } from '../support/stack/syncActions';
 import { expireAccessToken, expireSession, getTokens } from '../support/stack/tokens';
 
@@ -148,7 +149,7 @@ describe('three changes of a user whose session has expired', () => {
     await syncUntilIdle(session);
   });
 
-  test('are neither shown to nor sent by a second user of the device', async ({
+  test('are not shown to a second user of the device', async ({
     stack,
     project,
     checklistId,
@@ -159,6 +160,16 @@ describe('three changes of a user whose session has expired', () => {
 
     expect(await getAnswers(secondSession.database, checklistId)).toEqual({});
     expect(await listPhotos(secondSession.database, checklistId)).toEqual([]);
+  });
+
+  test('are not sent by a second user of the device', async ({
+    stack,
+    project,
+    checklistId,
+    session,
+  }) => {
+    await syncUntilIdle(await session.device.signIn((await addMember(stack, project.id)).email));
+
     expect(await fetchHistory(stack, checklistId)).toMatchObject({ revisions: [], photos: [] });
   });
 

@@ -3,8 +3,9 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { createLiveConnection } from '@/adapters/liveConnection';
 
 import { getAnswer, saveValue, syncUntilIdle } from '../support/session/sessionActions';
+import { startLiveUpdates, waitFor } from '../support/stack/polling';
 import { addMember, removeMember } from '../support/stack/projects';
-import { startLiveUpdates, test, waitFor } from '../support/stack/stackTest';
+import { test } from '../support/stack/stackTest';
 import { expireAccessToken, getTokens } from '../support/stack/tokens';
 
 /** Connects the adapter alone, and returns a mock that is called once per event. */

@@ -27,13 +27,20 @@ describe.for([200, 401, 422])('an HTML page with status %i on every route', (sta
     },
   );
 
-  test('keeps the cursor and the session', async ({ proxy, session }) => {
+  test('keeps the cursor', async ({ proxy, session }) => {
     const expected = await readPullState(session);
     proxy.addRule(rule);
 
     await syncUntilIdle(session);
 
     expect(await readPullState(session)).toEqual(expected);
+  });
+
+  test('fails the pull as a network error', async ({ proxy, session }) => {
+    proxy.addRule(rule);
+
+    await syncUntilIdle(session);
+
     expect(session.sync.getState().failure).toBe('network');
   });
 });

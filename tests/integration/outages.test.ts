@@ -15,10 +15,10 @@ import {
   syncUntilIdle,
 } from '../support/session/sessionActions';
 import { attachJpeg } from '../support/stack/photos';
+import { startLiveUpdates, waitFor } from '../support/stack/polling';
 import { createProject } from '../support/stack/projects';
 import { fetchHistory, fetchPhotoHash } from '../support/stack/serverState';
 import { createStackDevice } from '../support/stack/stackDevice';
-import { startLiveUpdates, waitFor } from '../support/stack/stackTest';
 import { startTcpRelay } from '../support/stack/tcpRelay';
 import { buildQuestions, createTemplate } from '../support/stack/templates';
 

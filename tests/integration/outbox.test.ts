@@ -165,11 +165,17 @@ describe('an item on which the server always fails', () => {
     serverDatabase.query('ALTER TABLE answers DROP CONSTRAINT injected_fault'),
   );
 
-  test('stays pending and is reported', async ({ session }) => {
+  test('stays pending', async ({ session }) => {
     await syncUntilIdle(session);
 
     const [item] = await listOutboxItems(session);
     expect(item.state).toBe('pending');
+  });
+
+  test('produces an error report', async ({ session }) => {
+    await syncUntilIdle(session);
+
+    const [item] = await listOutboxItems(session);
     expect(session.device.errorReports[0]).toMatchObject({
       code: 'outbox_item_failed',
       attributes: { itemId: item.id, status: '500' },

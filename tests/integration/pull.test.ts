@@ -8,8 +8,9 @@ import { listProjects } from '@/lib/projects/listProjects';
 
 import { completeAndSubmit, saveValue, syncUntilIdle } from '../support/session/sessionActions';
 import { attachJpeg } from '../support/stack/photos';
+import { waitFor } from '../support/stack/polling';
 import { addMember, createProject } from '../support/stack/projects';
-import { test, waitFor } from '../support/stack/stackTest';
+import { test } from '../support/stack/stackTest';
 import { listRequests, syncInOrder } from '../support/stack/syncActions';
 
 async function countBlockedQueries(serverDatabase) {

@@ -30,8 +30,11 @@ describe.for([
     session = await createSyncedSession(await addMember(stack, project.id));
   });
 
-  test('is marked as failed and leaves no file', async () => {
+  test('is marked as failed', async () => {
     expect(await readImageRow(session)).toMatchObject({ downloadState: 'failed', localUri: null });
+  });
+
+  test('leaves no file', () => {
     expect(listMediaFiles(session, 'reference-images')).toEqual([]);
   });
 

@@ -58,20 +58,24 @@ describe("a teammate's photo", () => {
   });
 });
 
-test('of twelve photos that two users add to one question, two are rejected and stay viewable', async ({
-  stack,
-  checklistId,
-  session,
-  teammate,
-}) => {
-  await attachJpegs(teammate, 'doors', checklistId, 6);
-  await attachJpegs(session, 'doors', checklistId, 6);
+describe('of twelve photos that two users add to one question', () => {
+  test.beforeEach(async ({ checklistId, session, teammate }) => {
+    await attachJpegs(teammate, 'doors', checklistId, 6);
+    await attachJpegs(session, 'doors', checklistId, 6);
+    await syncInOrder(teammate, session);
+  });
 
-  await syncInOrder(teammate, session);
+  test('the server stores ten', async ({ stack, checklistId }) => {
+    expect((await fetchHistory(stack, checklistId)).photos).toHaveLength(10);
+  });
 
-  expect((await fetchHistory(stack, checklistId)).photos).toHaveLength(10);
-  const [{ rejection, items }] = await listAttentionGroups(session.database);
-  expect(rejection.code).toBe('photo_limit_reached');
-  expect(items).toHaveLength(2);
-  for (const { photo } of items) expect(await readPhotoHash(session, photo.id)).toBe(photo.sha256);
+  test('the two rejected ones stay viewable', async ({ session }) => {
+    const [{ rejection, items }] = await listAttentionGroups(session.database);
+
+    expect(rejection.code).toBe('photo_limit_reached');
+    expect(items).toHaveLength(2);
+    for (const { photo } of items) {
+      expect(await readPhotoHash(session, photo.id)).toBe(photo.sha256);
+    }
+  });
 });

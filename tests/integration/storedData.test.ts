@@ -136,10 +136,14 @@ test('answers keep their content, capture time and sync state', async () => {
   });
 });
 
-test('a queued photo keeps its path, and a deleted one stays hidden', async () => {
-  expect(await listPhotos(session.database, 'checklist-2')).toMatchObject([
-    { localUri: 'media/user-1/photos/photo-4.jpg', uploadState: 'queued' },
-  ]);
+test('a queued photo keeps its path', async () => {
+  expect(await listPhotos(session.database, 'checklist-2')).toContainEqual(
+    expect.objectContaining({ localUri: 'media/user-1/photos/photo-4.jpg', uploadState: 'queued' }),
+  );
+});
+
+test('the deleted photo-3 stays hidden', async () => {
+  expect(await listPhotos(session.database, 'checklist-2')).toMatchObject([{ id: 'photo-4' }]);
 });
 
 test('pending items of every kind keep their ids, order and payloads', async () => {

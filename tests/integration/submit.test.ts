@@ -26,35 +26,39 @@ import {
 } from '../support/stack/syncActions';
 import { buildQuestions, createTemplate } from '../support/stack/templates';
 
-test('a fresh install shows the answers, authors and signer of a checklist that two users split', async ({
-  checklistId,
-  session,
-  teammate,
-  createSyncedSession,
-}) => {
-  await saveValue(session, 'doors', 'yes', checklistId);
-  await saveValue(session, 'filters', 'na', checklistId);
-  await saveValue(teammate, 'guard', 'no', checklistId);
-  await saveValue(teammate, 'amps', '12.4 A', checklistId);
-  await syncInOrder(session, teammate);
-  await submitCurrentAnswers(teammate, checklistId);
-  await syncUntilIdle(teammate);
+describe('a new installation, after two users completed one checklist', () => {
+  let database;
 
-  const { database } = await createSyncedSession(session.user);
+  test.beforeEach(async ({ checklistId, session, teammate, createSyncedSession }) => {
+    await saveValue(session, 'doors', 'yes', checklistId);
+    await saveValue(session, 'filters', 'na', checklistId);
+    await saveValue(teammate, 'guard', 'no', checklistId);
+    await saveValue(teammate, 'amps', '12.4 A', checklistId);
+    await syncInOrder(session, teammate);
+    await submitCurrentAnswers(teammate, checklistId);
+    await syncUntilIdle(teammate);
+    database = (await createSyncedSession(session.user)).database;
+  });
 
-  const answers = await getAnswers(database, checklistId);
-  expect(answers).toEqual(await getAnswers(teammate.database, checklistId));
-  expect(answers).toMatchObject({
-    doors: { value: 'yes', answeredBy: session.user.id },
-    filters: { value: 'na', answeredBy: session.user.id },
-    guard: { value: 'no', answeredBy: teammate.user.id },
-    amps: { value: '12.4 A', answeredBy: teammate.user.id },
+  test('has each answer with its author', async ({ checklistId, session, teammate }) => {
+    const answers = await getAnswers(database, checklistId);
+
+    expect(answers).toEqual(await getAnswers(teammate.database, checklistId));
+    expect(answers).toMatchObject({
+      doors: { value: 'yes', answeredBy: session.user.id },
+      filters: { value: 'na', answeredBy: session.user.id },
+      guard: { value: 'no', answeredBy: teammate.user.id },
+      amps: { value: '12.4 A', answeredBy: teammate.user.id },
+    });
   });
-  expect(await getChecklist(database, checklistId)).toMatchObject({
-    status: 'submitted_recorded',
-    submittedBy: teammate.user.id,
+
+  test('names the signer', async ({ checklistId, teammate }) => {
+    expect(await getChecklist(database, checklistId)).toMatchObject({
+      status: 'submitted_recorded',
+      submittedBy: teammate.user.id,
+    });
+    expect((await getUserNames(database))[teammate.user.id]).toBe(teammate.user.displayName);
   });
-  expect((await getUserNames(database))[teammate.user.id]).toBe(teammate.user.displayName);
 });
 
 test('1,920 answers and 40 submits are recorded in at most 12 push requests', async ({

@@ -13,29 +13,34 @@ import {
   syncUntilIdle,
 } from '../support/session/sessionActions';
 import { attachJpeg, attachJpegs, readPhotoHash } from '../support/stack/photos';
+import { waitFor } from '../support/stack/polling';
 import { fetchHistory, fetchPhotoHash, hasPhotoFile } from '../support/stack/serverState';
-import { test, waitFor } from '../support/stack/stackTest';
+import { test } from '../support/stack/stackTest';
 
-test('fifty photos arrive intact, two at a time, through a proxy that drops one call in five', async ({
-  stack,
-  proxy,
-  checklistId,
-  session,
-}) => {
-  const photos = [];
-  for (const questionId of ['doors', 'filters', 'guard', 'amps', 'spare']) {
-    photos.push(...(await attachJpegs(session, questionId, checklistId, 10)));
-  }
-  const rule = proxy.addRule({ fault: { kind: 'drop_response' }, everyNth: 5 });
+describe('fifty photos through a proxy that drops one response in five', () => {
+  let photos;
+  let rule;
 
-  await waitFor(async () => {
-    await syncUntilIdle(session);
-    expect(await readSyncStatus(session)).toEqual({ kind: 'synced' });
+  test.beforeEach(async ({ proxy, checklistId, session }) => {
+    photos = [];
+    for (const questionId of ['doors', 'filters', 'guard', 'amps', 'spare']) {
+      photos.push(...(await attachJpegs(session, questionId, checklistId, 10)));
+    }
+    rule = proxy.addRule({ fault: { kind: 'drop_response' }, everyNth: 5 });
+    await waitFor(async () => {
+      await syncUntilIdle(session);
+      expect(await readSyncStatus(session)).toEqual({ kind: 'synced' });
+    });
   });
 
-  for (const photo of photos) expect(await fetchPhotoHash(stack, photo.id)).toBe(photo.sha256);
-  expect(rule.getAppliedCount()).toBeGreaterThanOrEqual(10);
-  expect(proxy.getPeakUploadCount()).toBe(2);
+  test('arrive intact', async ({ stack }) => {
+    for (const photo of photos) expect(await fetchPhotoHash(stack, photo.id)).toBe(photo.sha256);
+    expect(rule.getAppliedCount()).toBeGreaterThanOrEqual(10);
+  });
+
+  test('are uploaded two at a time', ({ proxy }) => {
+    expect(proxy.getPeakUploadCount()).toBe(2);
+  });
 });
 
 test('one reconnect records a photo and a submit that were made offline', async ({
@@ -111,20 +116,25 @@ test('two uploads that a kill interrupted finish after the restart', async ({
   for (const photo of photos) expect(await fetchPhotoHash(stack, photo.id)).toBe(photo.sha256);
 });
 
-test('a photo shows and uploads after the cache is emptied and the document directory moves', async ({
-  stack,
-  checklistId,
-  session,
-}) => {
-  const photo = await attachJpeg(session, 'doors', checklistId);
-  rmSync(session.device.cacheDirectory, { recursive: true });
-  const relaunchedSession = await session.device.killAndRelaunch();
+describe('a photo after the cache is emptied and the document directory moves', () => {
+  let photo;
+  let relaunchedSession;
 
-  await syncUntilIdle(relaunchedSession);
+  test.beforeEach(async ({ checklistId, session }) => {
+    photo = await attachJpeg(session, 'doors', checklistId);
+    rmSync(session.device.cacheDirectory, { recursive: true });
+    relaunchedSession = await session.device.killAndRelaunch();
+    await syncUntilIdle(relaunchedSession);
+  });
 
-  expect(existsSync(session.device.documentDirectory)).toBe(false);
-  expect(await readPhotoHash(relaunchedSession, photo.id)).toBe(photo.sha256);
-  expect(await fetchPhotoHash(stack, photo.id)).toBe(photo.sha256);
+  test('is readable in the new directory', async ({ session }) => {
+    expect(existsSync(session.device.documentDirectory)).toBe(false);
+    expect(await readPhotoHash(relaunchedSession, photo.id)).toBe(photo.sha256);
+  });
+
+  test('is uploaded', async ({ stack }) => {
+    expect(await fetchPhotoHash(stack, photo.id)).toBe(photo.sha256);
+  });
 });
 
 test('an upload that the server removed as an orphan is uploaded again', async ({

@@ -1,20 +1,12 @@
-import { test as baseTest, vi } from 'vitest';
+import { test as baseTest } from 'vitest';
 
-import { type FaultProxy, startTemporaryStack } from '@/dev/stack';
+import { startTemporaryStack } from '@/dev/stack';
 import type { Account } from '@/lib/api/types';
 
 import { addMember, createProject } from './projects';
 import { connectToDatabase } from './serverState';
-import {
-  createStackDevice,
-  type StackDevice,
-  type StackDeviceOptions,
-  type StackSession,
-} from './stackDevice';
-import { listRequests } from './syncActions';
+import { createStackDevice, type StackDevice, type StackDeviceOptions } from './stackDevice';
 import { syncUntilIdle } from '../session/sessionActions';
-
-const WAIT_TIMEOUT_MS = 120_000;
 
 /**
  * Vitest's `test` with fixtures. With `--no-isolate`, the files that one worker runs share its
@@ -64,16 +56,3 @@ export const test = baseTest
   .extend('teammate', async ({ stack, project, createSyncedSession }) =>
     createSyncedSession(await addMember(stack, project.id)),
   );
-
-/** Repeats `assertion` until it passes. */
-export function waitFor(assertion: () => unknown): Promise<unknown> {
-  return vi.waitFor(assertion, { timeout: WAIT_TIMEOUT_MS });
-}
-
-/** Waits for the sync that `start` runs, and for the one that the new connection triggers. */
-export async function startLiveUpdates(proxy: FaultProxy, session: StackSession): Promise<void> {
-  proxy.clearRequests();
-  session.sync.start();
-  await vi.waitUntil(() => listRequests(proxy, '/sync').length >= 2, WAIT_TIMEOUT_MS);
-  await session.sync.waitUntilIdle();
-}
