@@ -1,33 +1,10 @@
-import { chunk } from 'es-toolkit';
-
-import { createApiClient, fetchProjectResults, type Stack, type TestLogin } from '../stack';
+import { fetchProjectResults, type Stack } from '../stack';
 import { CONTRACTOR, NEWCOMER, TEAMMATE } from './logins';
 import { ALDER_STREET, DEMO_PROJECTS } from './projects';
 import { createAccountWithoutProject, seedProject } from './seedProject';
 import { seedTemplate } from './seedTemplate';
-import { buildOutboxItems, scheduleWork } from './workItems';
-
-const MAX_BATCH_ITEM_COUNT = 200;
-
-async function seedWork(
-  stack: Stack,
-  author: TestLogin,
-  skippedChecklistIds: Set<string>,
-): Promise<void> {
-  const entries = scheduleWork(author).filter(
-    (entry) => !skippedChecklistIds.has(entry.checklistId),
-  );
-  if (entries.length === 0) return;
-
-  const { accessToken, user } = await stack.signIn(author.email);
-  const client = createApiClient(stack.apiUrl, accessToken);
-  const allItems = entries.flatMap((entry) => buildOutboxItems(entry, user.id));
-  for (const items of chunk(allItems, MAX_BATCH_ITEM_COUNT)) {
-    const { data } = await client.POST('/outbox/batch', { body: { items } });
-    const rejection = data?.results.find((result) => result.status !== 200);
-    if (rejection) throw new Error(`The server rejected a demo item: ${JSON.stringify(rejection)}`);
-  }
-}
+import { seedWork } from './seedWork';
+import { scheduleWork } from './workSchedule';
 
 /**
  * Creates the demo projects, logins and answers through the server's HTTP APIs. It writes no answer
@@ -50,6 +27,10 @@ export async function seedDemoData(stack: Stack): Promise<void> {
   const isFirstRun = answeredChecklistIds.size === 0;
   if (isFirstRun) await createAccountWithoutProject(integration, ALDER_STREET.id, NEWCOMER);
 
-  await seedWork(stack, TEAMMATE, answeredChecklistIds);
-  await seedWork(stack, CONTRACTOR, answeredChecklistIds);
+  for (const author of [TEAMMATE, CONTRACTOR]) {
+    const entries = scheduleWork(author).filter(
+      (entry) => !answeredChecklistIds.has(entry.checklistId),
+    );
+    if (entries.length > 0) await seedWork(stack, author.email, entries);
+  }
 }

@@ -16,11 +16,16 @@ function getQuotedName(databaseUrl: string): string {
   return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
+/** Returns a client that is not connected yet. */
+export function createDatabaseClient(databaseUrl: string): Client {
   const url = new URL(databaseUrl);
   // libpq, which the server uses, defaults to the operating system's user; pg reads only $USER.
   url.username ||= process.env.PGUSER ?? userInfo().username;
-  const client = new Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
+  return new Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
+}
+
+async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
+  const client = createDatabaseClient(databaseUrl);
   try {
     await client.connect();
     await client.query(statement);

@@ -12,6 +12,7 @@ import {
   TEAMMATE,
 } from '@/dev/demo';
 import { createApiClient, fetchProjectResults, type Stack, startTemporaryStack } from '@/dev/stack';
+import { buildAnswerItems } from '@/dev/stack/outboxItems';
 
 let stack: Stack;
 
@@ -56,21 +57,12 @@ test('a repeated seed gives devices nothing to pull', async () => {
 test('a repeated seed keeps a changed answer', async () => {
   const { client, userId } = await signInAs(CONTRACTOR);
   const checklistId = getChecklistId(RIVERSIDE.id, 'AHU-02', AIR_HANDLER_PRE_START.id);
-  const answerKey = { checklistId, questionId: 'q3-2' };
-  const payload = {
-    ...answerKey,
-    field: 'value',
-    content: 'yes',
-    baseRevisionId: null,
-    answeredBy: userId,
-    capturedAt: new Date().toISOString(),
-  } as const;
-  await client.POST('/outbox', {
-    body: { id: randomUUID(), kind: 'answer_upsert', entityId: randomUUID(), payload },
-  });
+  const answer = { questionId: 'q3-2', value: 'yes' };
+  const [item] = buildAnswerItems(userId, checklistId, { ...answer, note: null });
+  await client.POST('/outbox', { body: item });
 
   await seedDemoData(stack);
 
   const { answers } = await fetchProjectResults(stack.integration, RIVERSIDE.id);
-  expect(answers).toContainEqual(expect.objectContaining({ ...answerKey, value: 'yes' }));
+  expect(answers).toContainEqual(expect.objectContaining({ checklistId, ...answer }));
 });

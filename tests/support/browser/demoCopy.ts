@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { chunk } from 'es-toolkit';
-
 import {
   CONTRACTOR,
   DEMO_PROJECTS,
@@ -12,14 +10,13 @@ import {
 } from '@/dev/demo';
 import { seedProject } from '@/dev/demo/seedProject';
 import { seedTemplate } from '@/dev/demo/seedTemplate';
-import { buildOutboxItems, scheduleWork } from '@/dev/demo/workItems';
-import { createApiClient, type Stack, type TestLogin } from '@/dev/stack';
+import { seedWork } from '@/dev/demo/seedWork';
+import { scheduleWork } from '@/dev/demo/workSchedule';
+import { type Stack, type TestLogin } from '@/dev/stack';
 import type { Account } from '@/lib/api/types';
 
 import { lengthenLogin, lengthenProject, lengthenTemplate } from './longText';
 import { removeMember } from '../stack/projects';
-
-const MAX_BATCH_ITEM_COUNT = 200;
 
 /**
  * The part of Riverside that most tests need. AHU-01 is recorded, AHU-02 is partly answered,
@@ -63,24 +60,19 @@ export async function createDemoCopy(
   const checklistIds = new Set(copies.flatMap(listChecklistIds));
   const projectId = idPrefix + RIVERSIDE.id;
 
-  async function seedWork(author: TestLogin): Promise<Account> {
-    const { accessToken, user } = await stack.signIn(getLogin(author).email);
-    const allItems = scheduleWork(author)
+  function seedCopiedWork(author: TestLogin): Promise<Account> {
+    const entries = scheduleWork(author)
       .map((entry) => ({ ...entry, checklistId: idPrefix + entry.checklistId }))
-      .filter((entry) => checklistIds.has(entry.checklistId))
-      .flatMap((entry) => buildOutboxItems(entry, user.id));
-    for (const items of chunk(allItems, MAX_BATCH_ITEM_COUNT)) {
-      await createApiClient(stack.apiUrl, accessToken).POST('/outbox/batch', { body: { items } });
-    }
-    return user;
+      .filter((entry) => checklistIds.has(entry.checklistId));
+    return seedWork(stack, getLogin(author).email, entries);
   }
 
   for (const copy of copies) {
     await seedProject(stack.integration, copy);
     if (hasLongText) await lengthenProject(stack, copy);
   }
-  const teammate = await seedWork(TEAMMATE);
-  const contractor = await seedWork(CONTRACTOR);
+  const teammate = await seedCopiedWork(TEAMMATE);
+  const contractor = await seedCopiedWork(CONTRACTOR);
 
   return {
     contractor,

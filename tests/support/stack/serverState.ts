@@ -1,8 +1,5 @@
 import { hash } from 'node:crypto';
-import { userInfo } from 'node:os';
 import { join } from 'node:path';
-
-import { Client } from 'pg';
 
 import type { Stack } from '@/dev/stack';
 
@@ -28,13 +25,4 @@ export async function fetchPhotoHash(stack: Stack, photoId: string): Promise<str
 export function hasPhotoFile(stack: Stack, photoId: string): boolean {
   const paths = listFiles(join(stack.settings.MEDIA_DIRECTORY!, 'photos'));
   return paths.some((path) => path.includes(photoId));
-}
-
-/** Connects to the stack's temporary PostgreSQL database. The caller ends the client. */
-export async function connectToDatabase(stack: Stack): Promise<Client> {
-  const url = new URL(stack.settings.DATABASE_URL!);
-  url.username ||= process.env.PGUSER ?? userInfo().username;
-  const client = new Client({ connectionString: url.href });
-  await client.connect();
-  return client;
 }

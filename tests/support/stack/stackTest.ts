@@ -1,10 +1,10 @@
 import { test as baseTest } from 'vitest';
 
 import { startTemporaryStack } from '@/dev/stack';
+import { createDatabaseClient } from '@/dev/stack/postgres';
 import type { Account } from '@/lib/api/types';
 
 import { addMember, createProject } from './projects';
-import { connectToDatabase } from './serverState';
 import { createStackDevice, type StackDevice, type StackDeviceOptions } from './stackDevice';
 import { syncUntilIdle } from '../session/sessionActions';
 
@@ -25,7 +25,8 @@ export const test = baseTest
     return stack.proxy;
   })
   .extend('serverDatabase', async ({ stack }, { onCleanup }) => {
-    const client = await connectToDatabase(stack);
+    const client = createDatabaseClient(stack.settings.DATABASE_URL!);
+    await client.connect();
     onCleanup(() => client.end());
     return client;
   })
