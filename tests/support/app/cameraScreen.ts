@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from './actions';
+import { DOORS_QUESTION } from './deviceData';
 import { renderApp } from './renderApp';
 
 export async function renderCamera(options?) {

@@ -58,7 +58,7 @@ export async function startTcpRelay(serviceUrl: string, defaultPort: number): Pr
     onNextMessage(text, callback) {
       trigger = { text, callback };
     },
-    cut,
+    blockConnections,
     allowConnections() {
       isBlocked = false;
     },
