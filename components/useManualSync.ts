@@ -20,7 +20,7 @@ export function useManualSync(successMessage?: string): ManualSync {
   function showOutcome(): void {
     const { failure } = sync.getState();
     if (failure) {
-      showToast({ message: `Not synced. ${SYNC_FAILURE_MESSAGES[failure]}`, tone: 'error' });
+      showToast({ message: `Not refreshed. ${SYNC_FAILURE_MESSAGES[failure]}`, tone: 'error' });
     } else if (successMessage !== undefined) {
       showToast({ message: successMessage });
     }

@@ -116,7 +116,7 @@ describe('without a membership', () => {
 
     await pressButton('Check again');
 
-    expect(await screen.findByText('Not synced. Could not reach the server.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not refreshed. Could not reach the server.')).toBeOnTheScreen();
   });
 
   test('Check again reports a server error', async () => {
@@ -125,7 +125,7 @@ describe('without a membership', () => {
 
     await pressButton('Check again');
 
-    expect(await screen.findByText('Not synced. The server had a problem.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not refreshed. The server had a problem.')).toBeOnTheScreen();
   });
 
   test('Use another email returns to Sign-in', async () => {

@@ -62,7 +62,7 @@ describe('project cards', () => {
 
     await pullToRefresh('project-list');
 
-    expect(await screen.findByText('Not synced. Could not reach the server.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not refreshed. Could not reach the server.')).toBeOnTheScreen();
   });
 });
 

@@ -94,7 +94,7 @@ describe('Sync Now', () => {
 
     await pressButton('Sync Now');
 
-    expect(await screen.findByText('Not synced. Could not reach the server.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not refreshed. Could not reach the server.')).toBeOnTheScreen();
   });
 
   test('is also started by pull to refresh', async () => {

@@ -16,7 +16,7 @@ test('connection states', async ({ app, faultProxy, captureState }) => {
 
   const outage = faultProxy.addRule({ fault: { kind: 'html_response', status: 502 } });
   await app.tapButton('Sync Now');
-  await captureState('failed-refresh', app.getText('Not synced.'));
+  await captureState('failed-refresh', app.getText('Not refreshed.'));
 
   await app.tapButton('Dismiss message');
   await app.tapTab('Projects');
