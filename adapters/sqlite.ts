@@ -10,7 +10,7 @@ async function openDatabase(fileName: string): Promise<SqliteConnection> {
   // row. expo-sqlite resets a statement before each run and finalizes all of them on close.
   const statementsBySql = new Map<string, SQLiteStatement>();
 
-  async function query<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+  async function runQuery<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
     const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
     statementsBySql.set(sql, statement);
     try {
@@ -25,7 +25,7 @@ async function openDatabase(fileName: string): Promise<SqliteConnection> {
   }
 
   return {
-    query,
+    query: runQuery,
     execute: (sql) => database.execAsync(sql),
     isInTransaction: () => database.isInTransactionAsync(),
     close: () => database.closeAsync(),

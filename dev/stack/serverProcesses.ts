@@ -105,7 +105,7 @@ export async function startServerProcesses(options: ServerOptions): Promise<Serv
   const worker = startExecutable('celery', WORKER_ARGUMENTS, settings, onOutput);
   const children = [api, socket, worker];
 
-  async function stop(): Promise<void> {
+  async function stopProcesses(): Promise<void> {
     await Promise.all(children.map((child) => child.stop()));
   }
 
@@ -113,12 +113,12 @@ export async function startServerProcesses(options: ServerOptions): Promise<Serv
     await waitUntilServing(api, `${getLoopbackUrl(apiPort)}/health`);
     await waitUntilServing(socket, `${getLoopbackUrl(socketPort)}/health`);
   } catch (error) {
-    await stop();
+    await stopProcesses();
     throw error;
   }
   return {
     apiProcessId: api.processId,
     getOutput: () => children.map((child) => child.getOutput()).join('\n'),
-    stop,
+    stop: stopProcesses,
   };
 }
