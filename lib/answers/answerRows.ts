@@ -47,6 +47,13 @@ const ANSWER_ROWS: UpsertTarget<AnswerRow> = {
 const HAS_KEY_SQL =
   '(checklistId, questionId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
+// CROSS JOIN keeps the rows in the order of the keys.
+const SELECT_STATES_SQL = `
+  SELECT checklistId, questionId, answers.id, status, serverContent, ${CONTENT_COLUMNS.join()}
+  FROM (SELECT value ->> 0 AS checklistId, value ->> 1 AS questionId FROM json_each(?))
+  CROSS JOIN checklists ON checklists.id = checklistId
+  LEFT JOIN answers USING (checklistId, questionId)`;
+
 export async function getAnswers(
   database: Queryable,
   checklistId: string,
@@ -87,14 +94,7 @@ export async function loadAnswerStates(
   const parameters = [serializeKeys(keys)];
   const rows = await transaction.query<
     ContentRow & AnswerKey & { id: string | null; status: string; serverContent: string | null }
-  >(
-    `SELECT checklistId, questionId, answers.id, status, serverContent, ${CONTENT_COLUMNS.join()}
-     FROM (SELECT key, value ->> 0 AS checklistId, value ->> 1 AS questionId FROM json_each(?))
-     JOIN checklists ON checklists.id = checklistId
-     LEFT JOIN answers USING (checklistId, questionId)
-     ORDER BY key`,
-    parameters,
-  );
+  >(SELECT_STATES_SQL, parameters);
   const items = await selectOutboxItems<AnswerUpsertItem>(
     transaction,
     `${HAS_KEY_SQL} AND kind = 'answer_upsert'`,
@@ -142,18 +142,22 @@ export async function storeAnswers(transaction: Queryable, states: AnswerState[]
   }
 }
 
-/** Recomputes the answers that have, or just had, outbox items. */
+/**
+ * Recomputes the answers that have outbox items. In `dequeuedChecklistIds`, where items were just
+ * deleted, it also recomputes the answers that had some, which needs a scan.
+ */
 export async function refreshEditedAnswers(
   transaction: Queryable,
   checklistIds: string[],
+  dequeuedChecklistIds = checklistIds,
 ): Promise<void> {
   const keys = await transaction.query<AnswerKey>(
     `SELECT checklistId, questionId FROM outbox
-     WHERE checklistId IN (SELECT value FROM json_each(?1)) AND kind = 'answer_upsert'
+     WHERE checklistId IN (SELECT value FROM json_each(?)) AND kind = 'answer_upsert'
      UNION
      SELECT checklistId, questionId FROM answers
-     WHERE checklistId IN (SELECT value FROM json_each(?1)) AND syncState != 'synced'`,
-    [JSON.stringify(checklistIds)],
+     WHERE checklistId IN (SELECT value FROM json_each(?)) AND syncState != 'synced'`,
+    [JSON.stringify(checklistIds), JSON.stringify(dequeuedChecklistIds)],
   );
   await storeAnswers(transaction, await loadAnswerStates(transaction, keys));
 }

@@ -1,10 +1,11 @@
 import type { QuestionRecord } from '@/lib/api/types';
 import {
   assertEditable,
+  CHECKLIST_LOCK_SQL,
+  type ChecklistLock,
   ChecklistLockedError,
-  getChecklistLock,
 } from '@/lib/checklists/checklistLock';
-import { refreshChecklistProgress } from '@/lib/checklists/progress';
+import { IS_CHECKLIST_QUESTION_SQL, refreshChecklistProgress } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import type { UserContext } from '@/lib/session/UserContext';
 
@@ -25,24 +26,27 @@ export interface ChoiceReplacement {
   newValue: Choice | null;
 }
 
+interface QuestionRow {
+  type: QuestionRecord['type'] | null;
+  lock: ChecklistLock | null;
+}
+
+// With a join instead of the subquery, SQLite prepares the statement again on every run.
+const SELECT_QUESTION_SQL = `SELECT ${CHECKLIST_LOCK_SQL} AS lock,
+    (SELECT type FROM questions WHERE ${IS_CHECKLIST_QUESTION_SQL} AND id = ?) AS type
+  FROM checklists WHERE id = ?`;
+
 /** Commits an answer with its outbox item. Unchanged content writes nothing. */
-export async function saveAnswer(context: UserContext, edit: AnswerEdit): Promise<void> {
-  await commitAnswers(context, edit.checklistId, async (transaction) => {
-    await assertEditable(transaction, edit.checklistId);
-    return writeEdit(transaction, context, edit);
-  });
+export function saveAnswer(context: UserContext, edit: AnswerEdit): Promise<void> {
+  return commitEdit(context, edit, []);
 }
 
 /**
  * Commits typed text. If a pull locked the checklist while the user was typing, the text is still
  * queued, so that it ends up as a visible rejection instead of being lost.
  */
-export async function saveTextDraft(context: UserContext, edit: AnswerEdit): Promise<void> {
-  await commitAnswers(context, edit.checklistId, async (transaction) => {
-    const lock = await getChecklistLock(transaction, edit.checklistId);
-    if (lock === 'submitted_pending') throw new ChecklistLockedError(edit.checklistId, lock);
-    return writeEdit(transaction, context, edit);
-  });
+export function saveTextDraft(context: UserContext, edit: AnswerEdit): Promise<void> {
+  return commitEdit(context, edit, ['submitted_recorded', 'deleted', 'access_removed']);
 }
 
 /**
@@ -89,22 +93,28 @@ async function commitAnswers(
   return answers;
 }
 
-async function writeEdit(
-  transaction: Queryable,
+async function commitEdit(
   context: UserContext,
   edit: AnswerEdit,
-): Promise<AnswerState[]> {
+  ignoredLocks: ChecklistLock[],
+): Promise<void> {
+  const { checklistId, questionId, field } = edit;
   const content = normalizeText(edit.content);
-  const [question] = await transaction.query<Pick<QuestionRecord, 'type'>>(
-    `SELECT type FROM checklists JOIN questions USING (templateId, templateVersion)
-     WHERE checklists.id = ? AND questions.id = ?`,
-    [edit.checklistId, edit.questionId],
-  );
-  // A pull can remove the checklist while one of its text drafts is unsaved.
-  if (!question) throw new ChecklistLockedError(edit.checklistId, 'deleted');
-  validateContent(question.type, edit.field, content);
+  await commitAnswers(context, checklistId, async (transaction) => {
+    const [question] = await transaction.query<QuestionRow>(SELECT_QUESTION_SQL, [
+      questionId,
+      checklistId,
+    ]);
+    // A pull can remove the checklist while one of its text drafts is unsaved.
+    if (!question) throw new ChecklistLockedError(checklistId, 'deleted');
+    if (question.lock && !ignoredLocks.includes(question.lock)) {
+      throw new ChecklistLockedError(checklistId, question.lock);
+    }
+    if (!question.type) throw new Error(`checklist ${checklistId} has no question ${questionId}`);
+    validateContent(question.type, field, content);
 
-  const state = await loadAnswerState(transaction, edit);
-  if (computeAnswer(state)[edit.field] === content) return [];
-  return [await queueAnswerEdit(transaction, context, state, edit.field, content)];
+    const state = await loadAnswerState(transaction, edit);
+    if (computeAnswer(state)[field] === content) return [];
+    return [await queueAnswerEdit(transaction, context, state, field, content)];
+  });
 }

@@ -27,18 +27,11 @@ export class ChecklistLockedError extends Error {
   }
 }
 
-export async function getChecklistLock(
-  database: Queryable,
-  checklistId: string,
-): Promise<ChecklistLock | null> {
-  const [row] = await database.query<{ lock: ChecklistLock | null }>(
+export async function assertEditable(transaction: Queryable, checklistId: string): Promise<void> {
+  const [row] = await transaction.query<{ lock: ChecklistLock | null }>(
     `SELECT ${CHECKLIST_LOCK_SQL} AS lock FROM checklists WHERE id = ?`,
     [checklistId],
   );
-  return row ? row.lock : 'deleted';
-}
-
-export async function assertEditable(transaction: Queryable, checklistId: string): Promise<void> {
-  const lock = await getChecklistLock(transaction, checklistId);
+  const lock = row ? row.lock : 'deleted';
   if (lock) throw new ChecklistLockedError(checklistId, lock);
 }

@@ -41,7 +41,7 @@ export function selectChecklistSummaries(
   parameters: SqlValue[] = [],
 ): Promise<ChecklistSummary[]> {
   return database.query(
-    `SELECT checklists.id, checklists.projectId, answeredCount, requiredCount, noCount,
+    `SELECT checklists.id, checklists.projectId, answeredCount, checklists.requiredCount, noCount,
        equipment.tag AS equipmentTag, equipment.name AS equipmentName, equipment.equipmentType,
        equipment.location, templates.title, templates.kind,
        ${CHECKLIST_STATUS_SQL} AS status, ${CHECKLIST_LOCK_SQL} AS lock

@@ -8,14 +8,15 @@ export interface Progress {
   noCount: number;
 }
 
-const IS_CHECKLIST_QUESTION_SQL = `questions.templateId = checklists.templateId
+export const IS_CHECKLIST_QUESTION_SQL = `questions.templateId = checklists.templateId
   AND questions.templateVersion = checklists.templateVersion`;
 
 // Blank text is stored as NULL, so count(value) counts the answered questions. CROSS JOIN makes
 // answers the outer loop, so an unanswered question costs no lookup.
 const UPDATE_PROGRESS_SQL = `
   UPDATE checklists SET
-    requiredCount = (SELECT count(*) FROM questions WHERE ${IS_CHECKLIST_QUESTION_SQL} AND required),
+    requiredCount = coalesce(
+      (SELECT requiredCount FROM templates WHERE id = templateId AND version = templateVersion), 0),
     (answeredCount, noCount) = (
       SELECT count(value) FILTER (WHERE required),
         count(*) FILTER (WHERE value = 'no' AND type = 'yes_no_na')

@@ -38,6 +38,7 @@ const INITIAL_USER_SCHEMA = `
     title TEXT NOT NULL,
     kind TEXT NOT NULL,
     equipmentType TEXT NOT NULL,
+    requiredCount INTEGER NOT NULL,
     PRIMARY KEY (id, version)
   ) WITHOUT ROWID;
 

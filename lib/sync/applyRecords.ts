@@ -7,22 +7,28 @@ import type { Queryable } from '@/lib/database/Database';
 import { upsertRows } from '@/lib/database/upsertRows';
 import { deletePhotoRows } from '@/lib/photos/photoRows';
 
-import { ANSWERS, CHECKLISTS, PHOTOS } from './upsertTargets';
+import { ANSWERS, ANSWERS_WITHOUT_NOTES, CHECKLISTS, PHOTOS } from './upsertTargets';
 
 export type ServerRecords = Pick<SyncPage, 'checklists' | 'answers' | 'photos'>;
 
 /**
  * Stores the server's records, applies the local edits on top again, and recounts progress, also
- * for `otherChecklistIds`. Returns the ids of all affected checklists.
+ * for `dequeuedChecklistIds`, whose outbox items were just deleted. Returns all affected ids.
  */
 export async function applyRecords(
   transaction: Queryable,
   { checklists, answers, photos }: ServerRecords,
-  otherChecklistIds: string[],
+  dequeuedChecklistIds: string[] = [],
 ): Promise<string[]> {
   const [deletedPhotos, currentPhotos] = partition(photos, (photo) => photo.deleted);
+  const [answersWithoutNotes, answersWithNotes] = partition(
+    answers,
+    (answer) => answer.noteRevisionId === null,
+  );
   await upsertRows(transaction, CHECKLISTS, checklists);
-  await upsertRows(transaction, ANSWERS, answers);
+  // Of two records for one answer, the one without a note revision is the older.
+  await upsertRows(transaction, ANSWERS_WITHOUT_NOTES, answersWithoutNotes);
+  await upsertRows(transaction, ANSWERS, answersWithNotes);
   await upsertRows(transaction, PHOTOS, currentPhotos);
   await deletePhotoRows(
     transaction,
@@ -30,11 +36,11 @@ export async function applyRecords(
   );
 
   const checklistIds = uniq([
-    ...otherChecklistIds,
+    ...dequeuedChecklistIds,
     ...checklists.map((checklist) => checklist.id),
     ...[...answers, ...photos].map((record) => record.checklistId),
   ]);
-  await refreshEditedAnswers(transaction, checklistIds);
+  await refreshEditedAnswers(transaction, checklistIds, dequeuedChecklistIds);
   await refreshProgress(transaction, checklistIds);
   return checklistIds;
 }

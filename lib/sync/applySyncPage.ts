@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { ChecklistRecord, RowCounts, SyncPage, TemplateRecord } from '@/lib/api/types';
+import { refreshProgress } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import { upsertRows } from '@/lib/database/upsertRows';
 import {
@@ -30,9 +31,9 @@ export async function applySyncPage(
   await upsertRows(transaction, PROJECTS, page.projects);
   await upsertRows(transaction, EQUIPMENT, page.equipment);
   await upsertRows(transaction, REFERENCE_IMAGES, page.referenceImages);
-  const templateChecklistIds = await storeTemplates(transaction, page.templates);
+  await storeTemplates(transaction, page.templates);
   const unknownDeletedIds = await findUnknownDeletedIds(transaction, page.checklists);
-  const checklistIds = await applyRecords(transaction, page, templateChecklistIds);
+  const checklistIds = await applyRecords(transaction, page);
   await removePartlyPulledProjects(transaction, page.projectIds);
   await storePullState(transaction, page, currentTime);
 
@@ -44,12 +45,9 @@ export async function applySyncPage(
   return checklistIds;
 }
 
-/** Returns the ids of the checklists that arrived before their template. */
-async function storeTemplates(
-  transaction: Queryable,
-  templates: TemplateRecord[],
-): Promise<string[]> {
-  if (templates.length === 0) return [];
+/** Also counts the progress of the checklists that arrived before their template. */
+async function storeTemplates(transaction: Queryable, templates: TemplateRecord[]): Promise<void> {
+  if (templates.length === 0) return;
   const sections = templates.flatMap(({ id, version, sections }) =>
     sections.map((section) => ({ ...section, templateId: id, templateVersion: version })),
   );
@@ -60,10 +58,21 @@ async function storeTemplates(
     `SELECT id FROM checklists WHERE NOT EXISTS (
        SELECT 1 FROM templates WHERE id = templateId AND version = templateVersion)`,
   );
-  await upsertRows(transaction, TEMPLATES, templates);
+  await upsertRows(
+    transaction,
+    TEMPLATES,
+    templates.map((template) => ({ ...template, requiredCount: countRequiredQuestions(template) })),
+  );
   await upsertRows(transaction, SECTIONS, sections);
   await upsertRows(transaction, QUESTIONS, questions);
-  return checklists.map(({ id }) => id);
+  await refreshProgress(
+    transaction,
+    checklists.map(({ id }) => id),
+  );
+}
+
+function countRequiredQuestions({ sections }: TemplateRecord): number {
+  return sections.flatMap((section) => section.questions).filter(({ required }) => required).length;
 }
 
 async function findUnknownDeletedIds(

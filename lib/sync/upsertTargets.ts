@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import { CONTENT_COLUMNS } from '@/lib/answers/answerRows';
 import type {
   AnswerRecord,
@@ -36,10 +38,10 @@ export const EQUIPMENT: UpsertTarget<EquipmentRecord> = {
   valueColumns: ['projectId', 'tag', 'name', 'equipmentType', 'location'],
 };
 
-export const TEMPLATES: UpsertTarget<TemplateRecord> = {
+export const TEMPLATES: UpsertTarget<TemplateRecord & { requiredCount: number }> = {
   table: 'templates',
   keyColumns: ['id', 'version'],
-  valueColumns: ['title', 'kind', 'equipmentType'],
+  valueColumns: ['title', 'kind', 'equipmentType', 'requiredCount'],
 };
 
 export const SECTIONS: UpsertTarget<SectionRecord & TemplateKey> = {
@@ -76,11 +78,27 @@ export const CHECKLISTS: UpsertTarget<ChecklistRecord> = {
   ],
 };
 
+const LOCAL_ANSWER_COLUMNS = ['syncState', 'rejectReason', 'serverContent'];
+
 export const ANSWERS: UpsertTarget<AnswerRecord> = {
   table: 'answers',
   keyColumns: ['checklistId', 'questionId'],
   valueColumns: ['id', ...CONTENT_COLUMNS],
-  resetColumns: ['syncState', 'rejectReason', 'serverContent'],
+  resetColumns: LOCAL_ANSWER_COLUMNS,
+};
+
+const NOTE_COLUMNS: (keyof AnswerRecord)[] = [
+  'note',
+  'noteAuthorId',
+  'noteCapturedAt',
+  'noteRevisionId',
+];
+
+/** Most answers never had a note, and a pull costs time for each column it decodes. */
+export const ANSWERS_WITHOUT_NOTES: UpsertTarget<AnswerRecord> = {
+  ...ANSWERS,
+  valueColumns: difference(ANSWERS.valueColumns, NOTE_COLUMNS),
+  resetColumns: [...LOCAL_ANSWER_COLUMNS, ...NOTE_COLUMNS],
 };
 
 export const PHOTOS: UpsertTarget<PhotoRecord> = {
