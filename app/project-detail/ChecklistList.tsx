@@ -5,7 +5,7 @@ import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet, View } from 'r
 import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { useBottomInset } from '@/components/ui/useBottomInset';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TOUCH_TARGETS } from '@/constants/theme';
 import { useOverviewQuery } from '@/hooks/useOverviewQuery';
 import { listAttentionChecklistIds } from '@/lib/outbox/listAttentionChecklistIds';
 import type { ChecklistIndex } from '@/lib/projects/checklistIndex';
@@ -21,6 +21,7 @@ import { buildListItems, getHeaderIndices, type ListItem } from './listItems';
 import { useGroupExpansion } from './useGroupExpansion';
 
 const RENDERED_SCREEN_COUNT = 7;
+const GROUP_HEADER_HEIGHT = TOUCH_TARGETS.medium;
 
 interface ChecklistListProps {
   index: ChecklistIndex;
@@ -61,8 +62,13 @@ export function ChecklistList({
       const { group, isExpanded } = item;
       const handleToggle = (): void => {
         // Without this scroll, collapsing a group from its middle would skip the groups after it.
+        // The target is the group's first row, because a sticky header has no reliable offset.
         if (itemIndex < firstVisibleIndexRef.current) {
-          listRef.current?.scrollToIndex({ index: itemIndex, animated: false });
+          listRef.current?.scrollToIndex({
+            index: itemIndex + 1,
+            viewOffset: GROUP_HEADER_HEIGHT,
+            animated: false,
+          });
         }
         setExpanded(group.equipmentType, !isExpanded);
       };
