@@ -23,6 +23,7 @@ interface MailMessage {
 
 export interface MailCatcher {
   port: number;
+  /** Returns null once `waitForCode` has taken that code, because a code works only once. */
   getLatestCode(): SignInCode | null;
   /** Returns the newest unread code for `email`, waiting for one if there is none. */
   waitForCode(email: string): Promise<string>;
@@ -89,7 +90,11 @@ export async function startMailCatcher(): Promise<MailCatcher> {
   return {
     port: (listener.address() as AddressInfo).port,
     getLatestCode: () => latestCode,
-    waitForCode: (email) => waitForMatch(email, CODE_PATTERN),
+    async waitForCode(email) {
+      const code = await waitForMatch(email, CODE_PATTERN);
+      if (latestCode?.code === code) latestCode = null;
+      return code;
+    },
     waitForInviteUrl: (email) => waitForMatch(email, INVITE_URL_PATTERN),
     markMessagesRead: (email) => remove(unreadMessages, (message) => isAddressedTo(message, email)),
     addCodeListener: (codeListener) => events.on('code', codeListener),
