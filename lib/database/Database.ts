@@ -12,12 +12,14 @@ export interface Database extends Queryable {
 }
 
 // With these settings a committed transaction survives a power loss. temp_store repeats
-// expo-sqlite's default, so that every driver keeps statement journals in memory.
+// expo-sqlite's default, so that every driver keeps statement journals in memory. cache_size is
+// 8 MB, because applying one sync page modifies more database pages than the default 2 MB holds.
 export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;
-  PRAGMA temp_store = MEMORY;`;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -8000;`;
 
 /**
  * Opens and migrates a database. All calls share one connection behind a first-in, first-out

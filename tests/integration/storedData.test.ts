@@ -27,6 +27,12 @@ const FIXTURE_BY_FILE_NAME = { 'accounts.db': 'accounts.sql', 'user-user-1.db': 
 const SCHEMA_SQL = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 const NOTE = "Gasket's torn near the échangeur 🔧";
 
+function restoreFixture(fixtureName, path) {
+  const database = new DatabaseSync(path);
+  database.exec(readFileSync(join(FIXTURE_DIRECTORY, fixtureName), 'utf8'));
+  return database;
+}
+
 let device;
 let sessionManager;
 let session;
@@ -35,9 +41,7 @@ beforeEach(async () => {
   device = createFakeDevice({ apiUrl: '', fetch });
   device.setOnline(false);
   for (const [fileName, fixtureName] of Object.entries(FIXTURE_BY_FILE_NAME)) {
-    const database = new DatabaseSync(join(device.directory, fileName));
-    database.exec(readFileSync(join(FIXTURE_DIRECTORY, fixtureName), 'utf8'));
-    database.close();
+    restoreFixture(fixtureName, join(device.directory, fileName)).close();
   }
   sessionManager = createSessionManager(device);
   session = await sessionManager.getSession();
@@ -58,6 +62,21 @@ test.for([
   onTestFinished(newDatabase.close);
 
   expect(await migratedDatabase.query(SCHEMA_SQL)).toEqual(await newDatabase.query(SCHEMA_SQL));
+});
+
+test.for(['checklists', 'photos', 'answers'])(
+  '%s keeps every column of every row',
+  async (table) => {
+    const fixtureDatabase = restoreFixture('user.sql', ':memory:');
+    onTestFinished(() => fixtureDatabase.close());
+    const sql = `SELECT * FROM ${table} ORDER BY id`;
+
+    expect(await session.database.query(sql)).toMatchObject(fixtureDatabase.prepare(sql).all());
+  },
+);
+
+test('no photo file is listed for deletion', async () => {
+  expect(await session.database.query('SELECT path FROM orphaned_files')).toEqual([]);
 });
 
 test('the stored user is signed in', () => {

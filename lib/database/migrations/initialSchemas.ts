@@ -1,5 +1,5 @@
 // Tables have no foreign keys, because a pulled row can arrive before its parent.
-const INITIAL_USER_SCHEMA = `
+export const INITIAL_USER_SCHEMA = `
   CREATE TABLE users (
     id TEXT PRIMARY KEY,
     displayName TEXT NOT NULL
@@ -161,7 +161,7 @@ const INITIAL_USER_SCHEMA = `
     name TEXT NOT NULL
   );`;
 
-const INITIAL_ACCOUNTS_SCHEMA = `
+export const INITIAL_ACCOUNTS_SCHEMA = `
   CREATE TABLE accounts (
     id TEXT PRIMARY KEY,
     email TEXT NOT NULL,
@@ -169,7 +169,3 @@ const INITIAL_ACCOUNTS_SCHEMA = `
     isActive INTEGER NOT NULL,
     unsyncedCount INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;`;
-
-// The migration at index N upgrades user_version N to N + 1. Append only.
-export const USER_MIGRATIONS = [INITIAL_USER_SCHEMA];
-export const ACCOUNTS_MIGRATIONS = [INITIAL_ACCOUNTS_SCHEMA];
