@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { playLightHaptic } from '@/components/ui/haptics';
 import type { ViewfinderHandle } from '@/contexts/DeviceAdapters';
 import { useSession } from '@/contexts/SessionContext';
-import type { AnswerKey } from '@/lib/answers/answerRows';
+import type { AnswerKey } from '@/lib/answers/answerColumns';
 import { ChecklistLockedError } from '@/lib/checklists/checklistLock';
 import { reportError } from '@/lib/device/reportError';
 import { addPhoto, PhotoLimitError } from '@/lib/photos/editPhotos';

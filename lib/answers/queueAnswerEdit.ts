@@ -12,10 +12,11 @@ import {
   computeAnswer,
   getRevision,
 } from './computeAnswer';
+import type { StoredAnswerState } from './loadAnswerStates';
 
 interface EditPlan {
   /** The field's rejected and unsent items, which the new edit replaces. */
-  replacedItems: AnswerItem[];
+  replacedItems: StoredAnswerState['items'];
   /** The revision that the user saw and replaced. */
   baseRevisionId: string | null;
 }
@@ -24,14 +25,14 @@ interface EditPlan {
 export async function queueAnswerEdit(
   transaction: Queryable,
   { user, device }: UserContext,
-  state: AnswerState,
+  state: StoredAnswerState,
   field: AnswerField,
   content: string | null,
 ): Promise<AnswerState> {
   const { checklistId, questionId } = state;
   const { replacedItems, baseRevisionId } = planEdit(state, field);
   await deleteOutboxItems(transaction, replacedItems);
-  const items = difference(state.items, replacedItems);
+  const items: AnswerItem[] = difference(state.items, replacedItems);
 
   // Clearing a first answer that was never sent leaves nothing to send. An item would erase a
   // concurrent answer by another user.
@@ -62,7 +63,7 @@ export async function queueAnswerEdit(
  */
 export async function revertUnsentEdit(
   transaction: Queryable,
-  state: AnswerState,
+  state: StoredAnswerState,
   value: string | null,
 ): Promise<AnswerState | null> {
   const unsentItems = state.items.filter(
@@ -74,7 +75,7 @@ export async function revertUnsentEdit(
   return revertedState;
 }
 
-function planEdit(state: AnswerState, field: AnswerField): EditPlan {
+function planEdit(state: StoredAnswerState, field: AnswerField): EditPlan {
   const fieldItems = state.items.filter((item) => item.payload.field === field);
   const replacedItems = fieldItems.filter(
     (item) => item.state === 'rejected' || item.attempts === 0,

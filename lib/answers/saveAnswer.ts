@@ -1,17 +1,17 @@
-import type { QuestionRecord } from '@/lib/api/types';
 import {
   assertEditable,
-  CHECKLIST_LOCK_SQL,
   type ChecklistLock,
   ChecklistLockedError,
 } from '@/lib/checklists/checklistLock';
-import { IS_CHECKLIST_QUESTION_SQL, refreshChecklistProgress } from '@/lib/checklists/progress';
+import { refreshChecklistProgress } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import type { UserContext } from '@/lib/session/UserContext';
 
+import type { AnswerKey } from './answerColumns';
 import { type Choice, normalizeText, validateContent } from './answerContent';
-import { type AnswerKey, loadAnswerState, loadAnswerStates, storeAnswers } from './answerRows';
+import { storeAnswers } from './answerRows';
 import { type Answer, type AnswerField, type AnswerState, computeAnswer } from './computeAnswer';
+import { loadAnswerStates } from './loadAnswerStates';
 import { queueAnswerEdit, revertUnsentEdit } from './queueAnswerEdit';
 
 export interface AnswerEdit extends AnswerKey {
@@ -25,16 +25,6 @@ export interface ChoiceReplacement {
   expectedValue: Choice | null;
   newValue: Choice | null;
 }
-
-interface QuestionRow {
-  type: QuestionRecord['type'] | null;
-  lock: ChecklistLock | null;
-}
-
-// With a join instead of the subquery, SQLite prepares the statement again on every run.
-const SELECT_QUESTION_SQL = `SELECT ${CHECKLIST_LOCK_SQL} AS lock,
-    (SELECT type FROM questions WHERE ${IS_CHECKLIST_QUESTION_SQL} AND id = ?) AS type
-  FROM checklists WHERE id = ?`;
 
 /** Commits an answer with its outbox item. Unchanged content writes nothing. */
 export function saveAnswer(context: UserContext, edit: AnswerEdit): Promise<void> {
@@ -101,19 +91,16 @@ async function commitEdit(
   const { checklistId, questionId, field } = edit;
   const content = normalizeText(edit.content);
   await commitAnswers(context, checklistId, async (transaction) => {
-    const [question] = await transaction.query<QuestionRow>(SELECT_QUESTION_SQL, [
-      questionId,
-      checklistId,
-    ]);
+    const [state] = await loadAnswerStates(transaction, [edit]);
     // A pull can remove the checklist while one of its text drafts is unsaved.
-    if (!question) throw new ChecklistLockedError(checklistId, 'deleted');
-    if (question.lock && !ignoredLocks.includes(question.lock)) {
-      throw new ChecklistLockedError(checklistId, question.lock);
+    if (!state) throw new ChecklistLockedError(checklistId, 'deleted');
+    if (state.lock && !ignoredLocks.includes(state.lock)) {
+      throw new ChecklistLockedError(checklistId, state.lock);
     }
-    if (!question.type) throw new Error(`checklist ${checklistId} has no question ${questionId}`);
-    validateContent(question.type, field, content);
+    if (!state.questionType)
+      throw new Error(`checklist ${checklistId} has no question ${questionId}`);
+    validateContent(state.questionType, field, content);
 
-    const state = await loadAnswerState(transaction, edit);
     if (computeAnswer(state)[field] === content) return [];
     return [await queueAnswerEdit(transaction, context, state, field, content)];
   });

@@ -1,9 +1,8 @@
 import type { OutboxRequest } from '@/lib/api/types';
-import { type Queryable, queryOne } from '@/lib/database/Database';
+import type { Queryable } from '@/lib/database/Database';
 import type { SqlValue } from '@/lib/device/SqliteDriver';
 
 interface OutboxItemState {
-  sequence: number;
   createdAt: string;
   /** Incremented before each send. An item with attempts is immutable. */
   attempts: number;
@@ -12,7 +11,25 @@ interface OutboxItemState {
   error: string | null;
 }
 
-export type OutboxItem<Request extends OutboxRequest = OutboxRequest> = Request & OutboxItemState;
+export type OutboxItemData<Request extends OutboxRequest> = Request & OutboxItemState;
+
+/** A stored item. The database assigns `sequence`. */
+export type OutboxItem<Request extends OutboxRequest = OutboxRequest> = OutboxItemData<Request> & {
+  sequence: number;
+};
+
+export const OUTBOX_ITEM_COLUMNS: (keyof OutboxItem)[] = [
+  'sequence',
+  'id',
+  'kind',
+  'entityId',
+  'payload',
+  'createdAt',
+  'attempts',
+  'state',
+  'errorCode',
+  'error',
+];
 
 /** Returns the items that match the SQL `condition`, first in, first out. */
 export async function selectOutboxItems<Request extends OutboxRequest = OutboxRequest>(
@@ -22,7 +39,7 @@ export async function selectOutboxItems<Request extends OutboxRequest = OutboxRe
   limit = Number.MAX_SAFE_INTEGER,
 ): Promise<OutboxItem<Request>[]> {
   const rows = await database.query<{ payload: string }>(
-    `SELECT sequence, id, kind, entityId, payload, createdAt, attempts, state, errorCode, error
+    `SELECT ${OUTBOX_ITEM_COLUMNS.join()}
      FROM outbox WHERE ${condition} ORDER BY sequence LIMIT ${limit}`,
     parameters,
   );
@@ -33,12 +50,11 @@ export async function insertOutboxItem<Request extends OutboxRequest>(
   transaction: Queryable,
   request: Request,
   createdAt: string,
-): Promise<OutboxItem<Request>> {
+): Promise<OutboxItemData<Request>> {
   const { id, kind, entityId, payload } = request;
-  const { sequence } = await queryOne<{ sequence: number }>(
-    transaction,
+  await transaction.query(
     `INSERT INTO outbox (id, kind, entityId, checklistId, questionId, changeKey, createdAt, payload)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?) RETURNING sequence`,
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       id,
       kind,
@@ -52,7 +68,6 @@ export async function insertOutboxItem<Request extends OutboxRequest>(
   );
   return {
     ...request,
-    sequence,
     createdAt,
     attempts: 0,
     state: 'pending',

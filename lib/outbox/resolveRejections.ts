@@ -1,4 +1,4 @@
-import { loadAnswerState } from '@/lib/answers/answerRows';
+import { loadAnswerState } from '@/lib/answers/loadAnswerStates';
 import { queueAnswerEdit } from '@/lib/answers/queueAnswerEdit';
 import { assertEditable } from '@/lib/checklists/checklistLock';
 import type { Queryable } from '@/lib/database/Database';

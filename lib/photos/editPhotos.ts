@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import { MAX_PHOTOS_PER_QUESTION } from '@/constants/limits';
-import type { AnswerKey } from '@/lib/answers/answerRows';
+import type { AnswerKey } from '@/lib/answers/answerColumns';
 import { assertEditable } from '@/lib/checklists/checklistLock';
 import type { Queryable } from '@/lib/database/Database';
 import { deleteOutboxItems, insertOutboxItem, selectOutboxItems } from '@/lib/outbox/outboxItems';

@@ -1,4 +1,4 @@
-import type { AnswerKey } from '@/lib/answers/answerRows';
+import type { AnswerKey } from '@/lib/answers/answerColumns';
 import type { Queryable } from '@/lib/database/Database';
 
 import { listPhotos, type Photo, selectPhotos } from './photoRows';

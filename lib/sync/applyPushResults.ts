@@ -1,7 +1,8 @@
 import { zip } from 'es-toolkit';
 
-import { loadAnswerState, storeAnswers } from '@/lib/answers/answerRows';
+import { storeAnswers } from '@/lib/answers/answerRows';
 import { type AnswerItem, applyItem } from '@/lib/answers/computeAnswer';
+import { loadAnswerState } from '@/lib/answers/loadAnswerStates';
 import type { OutboxResult } from '@/lib/api/types';
 import type { Queryable } from '@/lib/database/Database';
 import { deleteOutboxItems, getChecklistIds, type OutboxItem } from '@/lib/outbox/outboxItems';

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 
-import { CONTENT_COLUMNS } from '@/lib/answers/answerRows';
+import { CONTENT_COLUMNS } from '@/lib/answers/answerColumns';
 import type {
   AnswerRecord,
   ChecklistRecord,
