@@ -1,6 +1,6 @@
-import type { AnswerUpsertItem, QuestionRecord } from '@/lib/api/types';
+import type { AnswerUpsertItem } from '@/lib/api/types';
 import { CHECKLIST_LOCK_SQL, type ChecklistLock } from '@/lib/checklists/checklistLock';
-import { IS_CHECKLIST_QUESTION_SQL } from '@/lib/checklists/progress';
+import { IS_CHECKLIST_QUESTION_SQL, type QuestionRules } from '@/lib/checklists/progress';
 import { buildJsonObjectSql } from '@/lib/database/buildJsonObjectSql';
 import type { Queryable } from '@/lib/database/Database';
 import { OUTBOX_ITEM_COLUMNS, type OutboxItem } from '@/lib/outbox/outboxItems';
@@ -13,7 +13,7 @@ export interface StoredAnswerState extends AnswerState {
   items: OutboxItem<AnswerUpsertItem>[];
   lock: ChecklistLock | null;
   /** Null if the checklist's template has no such question, or has not been pulled. */
-  questionType: QuestionRecord['type'] | null;
+  question: QuestionRules | null;
 }
 
 const ROW_CONTENT_SQL = buildJsonObjectSql(CONTENT_COLUMNS, ['replacedRevision']);
@@ -32,8 +32,9 @@ const SELECT_STATES_SQL = `
         AND kind = 'answer_upsert')),
     'isRecorded', json(iif(status = 'submitted_recorded', 'true', 'false')),
     'lock', ${CHECKLIST_LOCK_SQL},
-    'questionType', (
-      SELECT type FROM questions WHERE ${IS_CHECKLIST_QUESTION_SQL} AND id = keys.questionId)
+    'question', json((
+      SELECT json_object('type', type, 'required', required) FROM questions
+      WHERE ${IS_CHECKLIST_QUESTION_SQL} AND id = keys.questionId))
   ) AS state
   FROM (SELECT value ->> 0 AS checklistId, value ->> 1 AS questionId FROM json_each(?)) AS keys
   CROSS JOIN checklists ON checklists.id = checklistId

@@ -99,6 +99,19 @@ test("a note keeps the value's author", async () => {
   });
 });
 
+test.each(['012.50', 'null', '{"a": "\\n"}'])(
+  'a note leaves the text value %s unchanged',
+  async (expected) => {
+    const { server, session } = await createSyncedSession();
+    server.addAnswer({ questionId: 'amps', content: expected });
+    await session.sync.syncNow();
+
+    await saveNote(session, 'amps', 'Measured twice');
+
+    expect((await getAnswer(session, 'amps')).value).toBe(expected);
+  },
+);
+
 describe('outbox items', () => {
   test('an edit replaces an unsent item and inherits its base', async () => {
     const { server, session } = await createSyncedSession();

@@ -3,7 +3,7 @@ import {
   type ChecklistLock,
   ChecklistLockedError,
 } from '@/lib/checklists/checklistLock';
-import { refreshChecklistProgress } from '@/lib/checklists/progress';
+import { adjustProgress, type ValueChange } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import type { UserContext } from '@/lib/session/UserContext';
 
@@ -11,7 +11,7 @@ import type { AnswerKey } from './answerColumns';
 import { type Choice, normalizeText, validateContent } from './answerContent';
 import { storeAnswers } from './answerRows';
 import { type Answer, type AnswerField, type AnswerState, computeAnswer } from './computeAnswer';
-import { loadAnswerStates } from './loadAnswerStates';
+import { loadAnswerStates, type StoredAnswerState } from './loadAnswerStates';
 import { queueAnswerEdit, revertUnsentEdit } from './queueAnswerEdit';
 
 export interface AnswerEdit extends AnswerKey {
@@ -24,6 +24,11 @@ export interface ChoiceReplacement {
   questionIds: string[];
   expectedValue: Choice | null;
   newValue: Choice | null;
+}
+
+interface StateChange {
+  oldState: StoredAnswerState;
+  newState: AnswerState;
 }
 
 /** Commits an answer with its outbox item. Unchanged content writes nothing. */
@@ -50,15 +55,15 @@ export async function replaceChoices(
   const answers = await commitAnswers(context, checklistId, async (transaction) => {
     await assertEditable(transaction, checklistId);
     const keys = questionIds.map((questionId) => ({ checklistId, questionId }));
-    const editedStates: AnswerState[] = [];
-    for (const state of await loadAnswerStates(transaction, keys)) {
-      if (computeAnswer(state).value !== expectedValue) continue;
-      editedStates.push(
-        (await revertUnsentEdit(transaction, state, newValue)) ??
-          (await queueAnswerEdit(transaction, context, state, 'value', newValue)),
-      );
+    const changes: StateChange[] = [];
+    for (const oldState of await loadAnswerStates(transaction, keys)) {
+      if (computeAnswer(oldState).value !== expectedValue) continue;
+      const newState =
+        (await revertUnsentEdit(transaction, oldState, newValue)) ??
+        (await queueAnswerEdit(transaction, context, oldState, 'value', newValue));
+      changes.push({ oldState, newState });
     }
-    return editedStates;
+    return changes;
   });
   return answers.map((answer) => answer.questionId);
 }
@@ -66,14 +71,15 @@ export async function replaceChoices(
 async function commitAnswers(
   { database, events }: UserContext,
   checklistId: string,
-  queueEdits: (transaction: Queryable) => Promise<AnswerState[]>,
+  queueEdits: (transaction: Queryable) => Promise<StateChange[]>,
 ): Promise<Answer[]> {
   const { answers, progress } = await database.runTransaction(async (transaction) => {
-    const states = await queueEdits(transaction);
+    const changes = await queueEdits(transaction);
+    const states = changes.map((change) => change.newState);
     await storeAnswers(transaction, states);
     return {
       answers: states.map(computeAnswer),
-      progress: await refreshChecklistProgress(transaction, checklistId),
+      progress: await adjustProgress(transaction, checklistId, changes.map(getValueChange)),
     };
   });
   if (answers.length > 0) {
@@ -81,6 +87,14 @@ async function commitAnswers(
     events.emit('outboxChanged');
   }
   return answers;
+}
+
+function getValueChange({ oldState, newState }: StateChange): ValueChange {
+  return {
+    question: oldState.question,
+    oldValue: computeAnswer(oldState).value,
+    newValue: computeAnswer(newState).value,
+  };
 }
 
 async function commitEdit(
@@ -97,11 +111,11 @@ async function commitEdit(
     if (state.lock && !ignoredLocks.includes(state.lock)) {
       throw new ChecklistLockedError(checklistId, state.lock);
     }
-    if (!state.questionType)
-      throw new Error(`checklist ${checklistId} has no question ${questionId}`);
-    validateContent(state.questionType, field, content);
+    if (!state.question) throw new Error(`checklist ${checklistId} has no question ${questionId}`);
+    validateContent(state.question.type, field, content);
 
     if (computeAnswer(state)[field] === content) return [];
-    return [await queueAnswerEdit(transaction, context, state, field, content)];
+    const newState = await queueAnswerEdit(transaction, context, state, field, content);
+    return [{ oldState: state, newState }];
   });
 }

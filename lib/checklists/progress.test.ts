@@ -1,9 +1,14 @@
-import { saveAnswer } from '@/lib/answers/saveAnswer';
+import { replaceChoices, saveAnswer } from '@/lib/answers/saveAnswer';
 import { CHECKLIST_ID, saveValue } from '@/tests/support/session/sessionActions';
 import { createSyncedSession } from '@/tests/support/session/testSession';
 
 import { getChecklist } from './getChecklist';
-import { getProgressFraction } from './progress';
+import { getProgressFraction, refreshProgress } from './progress';
+
+async function recountChecklist({ database }) {
+  await refreshProgress(database, [CHECKLIST_ID]);
+  return getChecklist(database, CHECKLIST_ID);
+}
 
 test.each([
   ['Yes', 1, 'doors', 'value', 'yes'],
@@ -31,6 +36,55 @@ test('the typed word "no" is not a No answer', async () => {
   await saveValue(session, 'spare', 'no');
 
   expect((await getChecklist(session.database, CHECKLIST_ID)).noCount).toBe(1);
+});
+
+describe.each([
+  ['required', 'doors'],
+  ['optional', 'spare'],
+  ['text', 'amps'],
+])('on the %s question', (_, questionId) => {
+  test.each([
+    [null, 'no'],
+    ['yes', 'no'],
+    ['no', 'yes'],
+    ['no', null],
+    ['yes', null],
+  ])('replacing %s with %s gives the counts of a recount', async (oldValue, newValue) => {
+    const { session } = await createSyncedSession();
+    await saveValue(session, questionId, oldValue);
+    await session.sync.syncNow();
+
+    await saveValue(session, questionId, newValue);
+
+    const checklist = await getChecklist(session.database, CHECKLIST_ID);
+    expect(checklist).toEqual(await recountChecklist(session));
+  });
+});
+
+test('replacing an unsent answer counts it once', async () => {
+  const { session } = await createSyncedSession();
+  await saveValue(session, 'doors', 'no');
+
+  await saveValue(session, 'doors', 'yes');
+
+  expect(await getChecklist(session.database, CHECKLIST_ID)).toMatchObject({
+    answeredCount: 1,
+    noCount: 0,
+  });
+});
+
+test('replaceChoices counts each changed required answer', async () => {
+  const { session } = await createSyncedSession();
+  await saveValue(session, 'doors', 'yes');
+
+  await replaceChoices(session, {
+    checklistId: CHECKLIST_ID,
+    questionIds: ['doors', 'filters', 'guard', 'spare'],
+    expectedValue: null,
+    newValue: 'na',
+  });
+
+  expect((await getChecklist(session.database, CHECKLIST_ID)).answeredCount).toBe(3);
 });
 
 test('a checklist without required questions is complete', () => {

@@ -1,3 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
+import type { QuestionRecord } from '@/lib/api/types';
 import { type Queryable, queryOne } from '@/lib/database/Database';
 
 export interface Progress {
@@ -8,12 +11,23 @@ export interface Progress {
   noCount: number;
 }
 
+export interface QuestionRules {
+  type: QuestionRecord['type'];
+  required: 0 | 1;
+}
+
+export interface ValueChange {
+  question: QuestionRules | null;
+  oldValue: string | null;
+  newValue: string | null;
+}
+
 export const IS_CHECKLIST_QUESTION_SQL = `questions.templateId = checklists.templateId
   AND questions.templateVersion = checklists.templateVersion`;
 
 // Blank text is stored as NULL, so count(value) counts the answered questions. CROSS JOIN makes
 // answers the outer loop, so an unanswered question costs no lookup.
-const UPDATE_PROGRESS_SQL = `
+const RECOUNT_PROGRESS_SQL = `
   UPDATE checklists SET
     requiredCount = coalesce(
       (SELECT requiredCount FROM templates WHERE id = templateId AND version = templateVersion), 0),
@@ -21,7 +35,8 @@ const UPDATE_PROGRESS_SQL = `
       SELECT count(value) FILTER (WHERE required),
         count(*) FILTER (WHERE value = 'no' AND type = 'yes_no_na')
       FROM answers CROSS JOIN questions ON questions.id = questionId
-      WHERE checklistId = checklists.id AND ${IS_CHECKLIST_QUESTION_SQL})`;
+      WHERE checklistId = checklists.id AND ${IS_CHECKLIST_QUESTION_SQL})
+  WHERE id IN (SELECT value FROM json_each(?))`;
 
 /** Returns a number from 0 to 1. A checklist without required questions is complete. */
 export function getProgressFraction({
@@ -31,22 +46,34 @@ export function getProgressFraction({
   return requiredCount === 0 ? 1 : answeredCount / requiredCount;
 }
 
+/** Recounts every answer of the checklists. */
 export async function refreshProgress(
   transaction: Queryable,
   checklistIds: string[],
 ): Promise<void> {
-  await transaction.query(`${UPDATE_PROGRESS_SQL} WHERE id IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(checklistIds),
-  ]);
+  await transaction.query(RECOUNT_PROGRESS_SQL, [JSON.stringify(checklistIds)]);
 }
 
-export function refreshChecklistProgress(
+/** Gives the counts that refreshProgress would, without reading the checklist's other answers. */
+export function adjustProgress(
   transaction: Queryable,
   checklistId: string,
+  changes: ValueChange[],
 ): Promise<Progress> {
   return queryOne(
     transaction,
-    `${UPDATE_PROGRESS_SQL} WHERE id = ? RETURNING answeredCount, requiredCount, noCount`,
-    [checklistId],
+    `UPDATE checklists SET answeredCount = answeredCount + ?, noCount = noCount + ? WHERE id = ?
+     RETURNING answeredCount, requiredCount, noCount`,
+    [sumBy(changes, getAnsweredCountDelta), sumBy(changes, getNoCountDelta), checklistId],
   );
+}
+
+function getAnsweredCountDelta({ question, oldValue, newValue }: ValueChange): number {
+  if (!question?.required) return 0;
+  return Number(newValue !== null) - Number(oldValue !== null);
+}
+
+function getNoCountDelta({ question, oldValue, newValue }: ValueChange): number {
+  if (question?.type !== 'yes_no_na') return 0;
+  return Number(newValue === 'no') - Number(oldValue === 'no');
 }
