@@ -7,8 +7,10 @@ export type ChecklistLock = Exclude<ChecklistStatus, 'open'> | 'deleted' | 'acce
 
 export const SHARED_PROJECT_IDS_SQL = 'SELECT value FROM pull_state, json_each(projectIds)';
 
-const HAS_PENDING_SUBMIT_SQL = `checklists.id IN (
-  SELECT checklistId FROM outbox WHERE kind = 'submit' AND state = 'pending')`;
+// Every index holds the rowid, so counting a project's checklists by status reads no table row.
+const HAS_PENDING_SUBMIT_SQL = `checklists.rowid IN (
+  SELECT submitted.rowid FROM outbox JOIN checklists AS submitted ON submitted.id = checklistId
+  WHERE kind = 'submit' AND state = 'pending')`;
 
 export const CHECKLIST_STATUS_SQL = `iif(
   ${HAS_PENDING_SUBMIT_SQL}, 'submitted_pending', checklists.status)`;

@@ -16,7 +16,7 @@ export async function listProjects(database: Queryable): Promise<ProjectSummary[
     Omit<ProjectSummary, 'submittedCount' | 'isShared'> & { totalCount: number; isShared: number }
   >(
     `SELECT projects.id, name, site, projects.id IN (${SHARED_PROJECT_IDS_SQL}) AS isShared,
-       count(checklists.id) AS totalCount,
+       count(checklists.rowid) AS totalCount,
        count(*) FILTER (WHERE ${CHECKLIST_STATUS_SQL} = 'open') AS openCount
      FROM projects LEFT JOIN checklists ON projectId = projects.id AND deleted = 0
      GROUP BY projects.id ORDER BY name COLLATE NOCASE`,

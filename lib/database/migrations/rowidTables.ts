@@ -21,7 +21,7 @@ export const CONVERT_TO_ROWID_TABLES = `
   INSERT INTO new_checklists SELECT * FROM checklists;
   DROP TABLE checklists;
   ALTER TABLE new_checklists RENAME TO checklists;
-  CREATE INDEX checklists_by_project ON checklists (projectId, deleted, status, id);
+  CREATE INDEX checklists_by_project ON checklists (projectId, deleted, status);
   CREATE INDEX deleted_checklists ON checklists (id) WHERE deleted;
   CREATE INDEX opened_checklists ON checklists (openedSequence) WHERE openedSequence IS NOT NULL;
 
