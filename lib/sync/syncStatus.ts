@@ -23,16 +23,20 @@ export const NEEDS_ATTENTION_SQL = `(outbox.state = 'rejected' OR (
       AND uploadState != 'uploaded' AND NOT deleted
       AND photos.attempts >= ${FAILED_PHOTO_ATTEMPT_COUNT})))`;
 
-export function getSyncCounts(database: Queryable): Promise<SyncCounts> {
-  return queryOne(
+export async function getSyncCounts(database: Queryable): Promise<SyncCounts> {
+  const { rejectedCount, ...counts } = await queryOne<
+    Omit<SyncCounts, 'unsyncedCount'> & { rejectedCount: number }
+  >(
     database,
     `SELECT count(*) FILTER (WHERE ${NEEDS_ATTENTION_SQL}) AS attentionCount,
        count(DISTINCT changeKey) FILTER (WHERE state = 'pending') AS pendingCount,
-       count(DISTINCT changeKey) AS unsyncedCount,
+       count(*) FILTER (WHERE state = 'rejected') AS rejectedCount,
        (SELECT count(*) FROM reference_images WHERE downloadState != 'done') AS missingImageCount,
        (SELECT lastSyncAt FROM pull_state) AS lastSyncAt
      FROM outbox`,
   );
+  // A later item replaces a rejected one, so a rejected item is the only item of its change.
+  return { ...counts, unsyncedCount: counts.pendingCount + rejectedCount };
 }
 
 export function getSyncStatus({

@@ -9,6 +9,7 @@ import { runSync, signInIfExpired } from './actions/deviceActions';
 import { runStep } from './actions/runStep';
 import { assertDeviceEqualsServer } from './assertions/assertDeviceEqualsServer';
 import {
+  assertEachChangeCountsOnce,
   assertOnlyInjectedErrors,
   assertOutboxIsListed,
   assertProgressMatchesAnswers,
@@ -96,6 +97,7 @@ async function assertInvariants(system: SimulatedSystem, device: SimulatedDevice
   assertOnlyInjectedErrors(device);
   await assertNoEditIsLost(system, device);
   await assertOutboxIsListed(device);
+  await assertEachChangeCountsOnce(device);
   await assertUnsyncedEditsAreDisplayed(system, device);
   await assertProgressMatchesAnswers(system, device);
 }

@@ -43,6 +43,12 @@ export async function assertOutboxIsListed({ session }: SimulatedDevice): Promis
   expect(attentionCount, 'attentionCount').toBe(cardItems.length);
 }
 
+export async function assertEachChangeCountsOnce({ session }: SimulatedDevice): Promise<void> {
+  const changes = await session.database.query('SELECT DISTINCT changeKey FROM outbox');
+  const { unsyncedCount } = await getSyncCounts(session.database);
+  expect(unsyncedCount, 'unsyncedCount').toBe(changes.length);
+}
+
 /** Until a checklist is recorded, it shows the user's unsynced answers and photos. */
 export async function assertUnsyncedEditsAreDisplayed(
   system: SimulatedSystem,
