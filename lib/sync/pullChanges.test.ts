@@ -33,6 +33,11 @@ function failFromCursor(server, cursor) {
     query.get('since') === cursor && { status: 503, body: '' };
 }
 
+async function getCheckpointFrameCount({ database }) {
+  const [row] = await database.query('PRAGMA wal_autocheckpoint');
+  return row.wal_autocheckpoint;
+}
+
 test('an interrupted first sync resumes from the last page after a restart', async () => {
   const { server, device, session, sessionManager } = await createSignedInSession();
   server.pageSize = 2;
@@ -58,6 +63,27 @@ test('first sync progress comes from the stored and remaining row counts', async
     checklists: { doneCount: 1, totalCount: 2, isComplete: false },
     referenceImages: { doneCount: 0, totalCount: 1, isComplete: false },
   });
+});
+
+test('checkpoints are less frequent while more pages follow', async () => {
+  const { server, session } = await createSignedInSession();
+  server.pageSize = 2;
+  failFromCursor(server, '4');
+
+  await session.sync.syncNow();
+
+  expect(await getCheckpointFrameCount(session)).toBe(4000);
+});
+
+test('the last page restores the default checkpoint interval', async () => {
+  const { server, session } = await createSyncedSession();
+  server.pageSize = 1;
+  server.addAnswer({ questionId: 'doors', content: 'yes' });
+  server.addAnswer({ questionId: 'filters', content: 'yes' });
+
+  await pullChanges(session);
+
+  expect(await getCheckpointFrameCount(session)).toBe(1000);
 });
 
 test('progress is right when every row arrives before its parent', async () => {
