@@ -12,8 +12,9 @@ def get_event_channel(app: Flask) -> str:
     return f"{app.config['REDIS_KEY_PREFIX']}:events"
 
 
-def get_user_room(user_id: str) -> str:
-    return f"user:{user_id}"
+def get_session_room(session_id: str) -> str:
+    """Rooms are per session, so a connection that outlives its sign-out receives nothing."""
+    return f"session:{session_id}"
 
 
 def create_event_publisher(app: Flask) -> RedisManager:
@@ -26,9 +27,9 @@ def create_event_publisher(app: Flask) -> RedisManager:
     )
 
 
-def publish_project_changed(project_id: str, user_ids: Iterable[str]) -> None:
-    """Notify the devices of user_ids. RedisManager logs a Redis failure and does not raise."""
-    rooms = [get_user_room(user_id) for user_id in user_ids]
+def publish_project_changed(project_id: str, session_ids: Iterable[str]) -> None:
+    """Notify the devices of session_ids. RedisManager logs a Redis failure and does not raise."""
+    rooms = [get_session_room(session_id) for session_id in session_ids]
     # Socket.IO treats an empty list of rooms as a broadcast.
     if rooms:
         current_app.extensions["event_publisher"].emit(

@@ -6,22 +6,22 @@ from socketio.exceptions import ConnectionRefusedError
 from sqlalchemy.exc import DBAPIError
 
 from bluetag import create_base_app, health
-from bluetag.auth.guards import get_access_token_user_id
-from bluetag.events import get_event_channel, get_user_room
+from bluetag.auth.guards import get_access_token_session_id
+from bluetag.events import get_event_channel, get_session_room
 
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
-def join_user_room(auth: object = None) -> None:
+def join_session_room(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
-        user_id = get_access_token_user_id(token) if isinstance(token, str) else None
+        session_id = get_access_token_session_id(token) if isinstance(token, str) else None
     except DBAPIError:
         # Any other exception would leave the handshake unanswered.
         raise ConnectionRefusedError("service_unavailable") from None
-    if user_id is None:
+    if session_id is None:
         raise ConnectionRefusedError("invalid_token")
-    join_room(get_user_room(user_id))
+    join_room(get_session_room(session_id))
 
 
 def create_socket_app() -> Flask:
@@ -37,5 +37,5 @@ def create_socket_app() -> Flask:
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
     )
-    socket_server.on_event("connect", join_user_room)
+    socket_server.on_event("connect", join_session_room)
     return app

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from bluetag.database import db
 from bluetag.events import publish_project_changed
-from bluetag.projects.access import get_member_ids
+from bluetag.projects.access import get_member_session_ids
 
 
 @dataclass
@@ -41,9 +41,9 @@ def commit_changes() -> None:
     """Commit, then publish project_changed and queue tasks. A Redis outage does not raise."""
     effects = get_pending_effects()
     # The project locks are still held, so these are the members as of the commit.
-    member_ids_by_project = get_member_ids(effects.changed_project_ids)
+    session_ids_by_project = get_member_session_ids(effects.changed_project_ids)
     db.session.commit()
-    for project_id, member_ids in member_ids_by_project.items():
-        publish_project_changed(project_id, member_ids)
+    for project_id, session_ids in session_ids_by_project.items():
+        publish_project_changed(project_id, session_ids)
     for callback in effects.callbacks:
         callback()

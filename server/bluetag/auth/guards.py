@@ -40,11 +40,11 @@ def require_integration_key() -> None:
         raise ApiError("invalid_token", "the bearer token is not INTEGRATION_API_KEY")
 
 
-def get_access_token_user_id(token: str) -> str | None:
+def get_access_token_session_id(token: str) -> str | None:
     """Verify a token that arrived outside an HTTP header. Return None for any fault."""
     try:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException, UnicodeEncodeError):
         return None
     is_valid = claims["type"] == "access" and is_session_active(claims.get(SESSION_ID_CLAIM))
-    return claims["sub"] if is_valid else None
+    return claims[SESSION_ID_CLAIM] if is_valid else None

@@ -30,5 +30,5 @@ class AuthSession(Model):
     __tablename__ = "auth_sessions"
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[str] = mapped_column(ForeignKey(User.id))
+    user_id: Mapped[str] = mapped_column(ForeignKey(User.id), index=True)
     refreshed_at: Mapped[datetime]

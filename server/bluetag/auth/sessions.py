@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import uuid4
 
 from flask_jwt_extended import create_access_token, create_refresh_token
@@ -40,6 +41,10 @@ def refresh_session(user_id: str, session_id: str) -> TokenPair:
 
 def revoke_session(session_id: str) -> None:
     db.session.execute(delete(AuthSession).filter_by(id=session_id))
+
+
+def get_session_ids(user_id: str) -> Sequence[str]:
+    return db.session.scalars(select(AuthSession.id).filter_by(user_id=user_id)).all()
 
 
 def is_session_active(session_id: str | None) -> bool:

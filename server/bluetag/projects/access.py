@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 
 from sqlalchemy import Select, select
 
-from bluetag.auth.models import User
+from bluetag.auth.models import AuthSession, User
 from bluetag.database import db
 from bluetag.projects.models import Membership
 
@@ -20,16 +20,30 @@ def is_member(project_id: str, user_id: str) -> bool:
 
 def get_member_ids(project_ids: Collection[str]) -> dict[str, list[str]]:
     """Map each of project_ids to the ids of its current members."""
+    statement = select(Membership.project_id, Membership.user_id).order_by(Membership.user_id)
+    return group_by_project(statement, project_ids)
+
+
+def get_member_session_ids(project_ids: Collection[str]) -> dict[str, list[str]]:
+    """Map each of project_ids to the session ids of its current members."""
+    statement = select(Membership.project_id, AuthSession.id).join(
+        AuthSession, AuthSession.user_id == Membership.user_id
+    )
+    return group_by_project(statement, project_ids)
+
+
+def group_by_project(
+    statement: Select[str, str], project_ids: Collection[str]
+) -> dict[str, list[str]]:
+    """Run statement, which selects (project_id, value), on the active memberships."""
     if not project_ids:
         return {}
-    member_ids: dict[str, list[str]] = {project_id: [] for project_id in project_ids}
-    for project_id, user_id in db.session.execute(
-        select(Membership.project_id, Membership.user_id)
-        .where(Membership.project_id.in_(project_ids), Membership.is_active)
-        .order_by(Membership.user_id)
+    values_by_project: dict[str, list[str]] = {project_id: [] for project_id in project_ids}
+    for project_id, value in db.session.execute(
+        statement.where(Membership.project_id.in_(project_ids), Membership.is_active)
     ):
-        member_ids[project_id].append(user_id)
-    return member_ids
+        values_by_project[project_id].append(value)
+    return values_by_project
 
 
 def get_project_users(project_ids: Collection[str]) -> Sequence[User]:

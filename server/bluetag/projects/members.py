@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from bluetag.auth.models import User
 from bluetag.auth.schemas import AccountRecord
+from bluetag.auth.sessions import get_session_ids
 from bluetag.database import db, get_current_time
 from bluetag.events import publish_project_changed
 from bluetag.jobs import queue_task
@@ -86,5 +87,6 @@ def remove_member(project_id: str, email: str) -> bool:
         return False
     membership.is_active = False
     mark_project_updated(project)
-    call_after_commit(partial(publish_project_changed, project_id, [membership.user_id]))
+    session_ids = get_session_ids(membership.user_id)
+    call_after_commit(partial(publish_project_changed, project_id, session_ids))
     return True

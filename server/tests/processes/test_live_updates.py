@@ -1,14 +1,16 @@
 from contextlib import contextmanager
 
 import pytest
+from flask_jwt_extended import decode_token
 
+from bluetag.auth.sessions import SESSION_ID_CLAIM
 from bluetag.database import db
 from bluetag.events import get_event_channel, publish_project_changed
 from bluetag.projects.schemas import ProjectInput
 from bluetag.projects.service import upsert_project
 from bluetag.transactions import commit_changes
 from tests.factories import add_member, create_answer, create_project, remove_member
-from tests.support.clients import create_client
+from tests.support.clients import create_client, sign_in
 from tests.support.services import wait_for_subscriber
 from tests.support.socket_client import connect_socket
 
@@ -28,7 +30,8 @@ def record_events(app, socket_url):
             yield events
             # Events arrive in order, so every earlier one precedes this sentinel.
             with app.app_context():
-                publish_project_changed("sentinel", [user.id])
+                session_id = decode_token(user.access_token)[SESSION_ID_CLAIM]
+                publish_project_changed("sentinel", [session_id])
             events.extend(iter(connection.receive_event, {"projectId": "sentinel"}))
 
     return record_user_events
@@ -62,6 +65,24 @@ def test_removed_member_receives_only_the_event_of_the_removal(
 ):
     with record_events(member) as events:
         remove_member(integration_client, member.email)
+        create_answer(teammate)
+
+    assert events == [PROJECT_CHANGED]
+
+
+def test_open_connection_receives_no_event_after_sign_out(app, record_events, member, teammate):
+    with record_events(member) as events:
+        create_client(app, member.refresh_token).post("/auth/sign-out")
+        create_answer(teammate)
+
+    assert events == []
+
+
+def test_sign_out_on_another_device_does_not_stop_events(app, record_events, member, teammate):
+    other_device = sign_in(app, member.email)
+
+    with record_events(member) as events:
+        create_client(app, other_device.refresh_token).post("/auth/sign-out")
         create_answer(teammate)
 
     assert events == [PROJECT_CHANGED]
