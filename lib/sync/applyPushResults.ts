@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { uniqBy, zip } from 'es-toolkit';
 
 import { storeAnswers } from '@/lib/answers/answerRows';
 import { type AnswerItem, applyItem } from '@/lib/answers/computeAnswer';
@@ -54,9 +54,11 @@ async function requeueUpload(transaction: Queryable, photoId: string): Promise<b
 
 function groupRecords(results: OutboxResult[]): ServerRecords {
   const records = results.flatMap((result) => result.record ?? []);
+  const answers = records.filter((record) => 'valueRevisionId' in record);
   return {
     checklists: records.filter((record) => 'templateId' in record),
-    answers: records.filter((record) => 'valueRevisionId' in record),
+    // A batch can edit one answer several times. Its last record is the current one.
+    answers: uniqBy(answers.reverse(), (answer) => answer.id),
     photos: records.filter((record) => 'takenBy' in record),
   };
 }

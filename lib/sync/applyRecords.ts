@@ -7,8 +7,9 @@ import type { Queryable } from '@/lib/database/Database';
 import { upsertRows } from '@/lib/database/upsertRows';
 import { deletePhotoRows } from '@/lib/photos/photoRows';
 
-import { ANSWERS, ANSWERS_WITHOUT_NOTES, CHECKLISTS, PHOTOS } from './upsertTargets';
+import { ANSWERS, CHECKLISTS, PHOTOS, VALUE_ONLY_ANSWERS } from './upsertTargets';
 
+/** `answers` holds at most one record per answer. */
 export type ServerRecords = Pick<SyncPage, 'checklists' | 'answers' | 'photos'>;
 
 /**
@@ -21,14 +22,13 @@ export async function applyRecords(
   dequeuedChecklistIds: string[] = [],
 ): Promise<string[]> {
   const [deletedPhotos, currentPhotos] = partition(photos, (photo) => photo.deleted);
-  const [answersWithoutNotes, answersWithNotes] = partition(
+  const [valueOnlyAnswers, otherAnswers] = partition(
     answers,
-    (answer) => answer.noteRevisionId === null,
+    (answer) => answer.noteRevisionId === null && answer.replacedRevision === null,
   );
   await upsertRows(transaction, CHECKLISTS, checklists);
-  // Of two records for one answer, the one without a note revision is the older.
-  await upsertRows(transaction, ANSWERS_WITHOUT_NOTES, answersWithoutNotes);
-  await upsertRows(transaction, ANSWERS, answersWithNotes);
+  await upsertRows(transaction, VALUE_ONLY_ANSWERS, valueOnlyAnswers);
+  await upsertRows(transaction, ANSWERS, otherAnswers);
   await upsertRows(transaction, PHOTOS, currentPhotos);
   await deletePhotoRows(
     transaction,

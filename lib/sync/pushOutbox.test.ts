@@ -1,4 +1,5 @@
 import { listPendingChanges } from '@/lib/outbox/listPendingChanges';
+import { TEAMMATE } from '@/tests/support/fakeServer/records';
 import {
   answerRequiredQuestions,
   CHECKLIST_ID,
@@ -69,6 +70,38 @@ test('a rejection of a value that the user has since replaced needs no attention
 
   expect((await getAnswer(session, 'doors')).value).toBe('na');
   expect(await readSyncStatus(session)).toEqual({ kind: 'synced' });
+});
+
+test('the last of two records for one answer in a batch is stored', async () => {
+  const { server, device, session } = await createSyncedSession();
+  await saveValue(session, 'doors', 'yes');
+  device.setOnline(false);
+  await session.sync.syncNow();
+  await saveValue(session, 'doors', 'no');
+  device.setOnline(true);
+  const replacedRevision = {
+    value: 'na',
+    answeredBy: TEAMMATE.id,
+    capturedAt: '2027-01-09T09:00:00.000Z',
+  };
+  const records = [
+    server.addAnswer({ questionId: 'doors', content: 'yes', replacedRevision }),
+    server.addAnswer({ questionId: 'doors', content: 'no' }),
+  ];
+  server.interceptRequest = ({ body }) => ({
+    status: 200,
+    body: {
+      results: body.items.map(({ id }, index) => ({
+        status: 200,
+        itemId: id,
+        record: records[index],
+      })),
+    },
+  });
+
+  await pushOutbox(session);
+
+  expect(await getAnswer(session, 'doors')).toMatchObject({ value: 'no', replacedRevision: null });
 });
 
 test("a response that names another item's id leaves the item pending", async () => {

@@ -87,18 +87,19 @@ export const ANSWERS: UpsertTarget<AnswerRecord> = {
   resetColumns: LOCAL_ANSWER_COLUMNS,
 };
 
-const NOTE_COLUMNS: (keyof AnswerRecord)[] = [
+const NOTE_AND_CONFLICT_COLUMNS: (keyof AnswerRecord)[] = [
   'note',
   'noteAuthorId',
   'noteCapturedAt',
   'noteRevisionId',
+  'replacedRevision',
 ];
 
-/** Most answers never had a note, and a pull costs time for each column it decodes. */
-export const ANSWERS_WITHOUT_NOTES: UpsertTarget<AnswerRecord> = {
+/** Most answers have no note or conflict, and a pull costs time for each column it decodes. */
+export const VALUE_ONLY_ANSWERS: UpsertTarget<AnswerRecord> = {
   ...ANSWERS,
-  valueColumns: difference(ANSWERS.valueColumns, NOTE_COLUMNS),
-  resetColumns: [...LOCAL_ANSWER_COLUMNS, ...NOTE_COLUMNS],
+  valueColumns: difference(ANSWERS.valueColumns, NOTE_AND_CONFLICT_COLUMNS),
+  resetColumns: [...LOCAL_ANSWER_COLUMNS, ...NOTE_AND_CONFLICT_COLUMNS],
 };
 
 export const PHOTOS: UpsertTarget<PhotoRecord> = {
