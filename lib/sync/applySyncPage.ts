@@ -11,7 +11,6 @@ import {
 } from '@/lib/projects/removeInaccessibleData';
 
 import { applyRecords } from './applyRecords';
-import { getCheckpointPragma } from './checkpointPragma';
 import {
   EQUIPMENT,
   PROJECTS,
@@ -28,7 +27,6 @@ export async function applySyncPage(
   page: SyncPage,
   currentTime: Date,
 ): Promise<string[]> {
-  await transaction.query(getCheckpointPragma(page));
   await upsertRows(transaction, USERS, page.users);
   await upsertRows(transaction, PROJECTS, page.projects);
   await upsertRows(transaction, EQUIPMENT, page.equipment);
