@@ -62,7 +62,7 @@ export async function openUserSession(device: Device, user: Account): Promise<Us
     sync,
     async setTokens(tokens) {
       await tokenManager.setTokens(tokens);
-      sync.clearFailure();
+      sync.handleSignIn();
     },
     close: closeSession,
     destroy: destroySession,

@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/timeout';
+import { SIGN_IN_CODE } from '@/tests/support/fakeServer/fakeServer';
 import { USER } from '@/tests/support/fakeServer/records';
 import {
   attachPhoto,
@@ -63,6 +64,22 @@ describe('triggers', () => {
     await session.sync.waitUntilIdle();
 
     expect((await getAnswer(session, 'doors')).value).toBe('no');
+  });
+
+  test('the live connection is opened again after a new sign-in', async () => {
+    const { device, session, sessionManager } = await createSyncedSession();
+    const calls = [];
+    device.createLiveConnection = () => ({
+      connect: () => calls.push('connect'),
+      disconnect: () => calls.push('disconnect'),
+    });
+    session.sync.start();
+    await session.sync.waitUntilIdle();
+
+    await sessionManager.signIn(session.user.email, SIGN_IN_CODE);
+    await session.sync.syncNow();
+
+    expect(calls).toEqual(['connect', 'disconnect', 'connect']);
   });
 
   test('several triggers during a run cause one more run', async () => {

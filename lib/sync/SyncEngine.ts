@@ -17,7 +17,8 @@ export interface SyncEngine {
   /** Resolves when no sync and no upload is running. */
   waitUntilIdle(): Promise<void>;
   getState(): SyncState;
-  clearFailure(): void;
+  /** Clears the failure and ends the previous tokens' live connection. The next sync reconnects. */
+  handleSignIn(): void;
   stop(): Promise<void>;
 }
 
@@ -92,7 +93,10 @@ export function createSyncEngine(context: UserContext, tokenManager: TokenManage
       }
     },
     getState: () => state,
-    clearFailure: () => updateState({ failure: null }),
+    handleSignIn() {
+      liveConnection?.disconnect();
+      updateState({ failure: null });
+    },
     async stop() {
       unsubscribeFromNetwork?.();
       await Promise.all([scheduler.stop(), uploader.stop()]);
