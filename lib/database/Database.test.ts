@@ -36,6 +36,31 @@ test('applies only the new migrations and keeps the rows', async () => {
   expect(rows).toEqual([{ name: 'pump', size: 7 }]);
 });
 
+test('an upgrade releases the pages of a dropped table', async () => {
+  await queryWithMigrations([FIRST_MIGRATION], "INSERT INTO items VALUES ('pump')");
+
+  const rows = await queryWithMigrations(
+    [FIRST_MIGRATION, 'DROP TABLE items;'],
+    'PRAGMA freelist_count',
+  );
+
+  expect(rows).toEqual([{ freelist_count: 0 }]);
+});
+
+test('an upgraded database opens although VACUUM fails', async () => {
+  await queryWithMigrations([FIRST_MIGRATION], "INSERT INTO items VALUES ('pump')");
+  device.beforeStatement = (sql) => {
+    if (sql.includes('VACUUM')) throw new Error('database or disk is full');
+  };
+
+  const rows = await queryWithMigrations(
+    [FIRST_MIGRATION, SECOND_MIGRATION],
+    'SELECT name FROM items',
+  );
+
+  expect(rows).toEqual([{ name: 'pump' }]);
+});
+
 test('a failed migration leaves the previous version intact', async () => {
   await queryWithMigrations([FIRST_MIGRATION], "INSERT INTO items VALUES ('pump')");
   const migrations = [FIRST_MIGRATION, 'DELETE FROM items; INVALID SQL;'];

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 
 import type { SqliteConnection, SqliteDriver, SqlValue } from '@/lib/device/SqliteDriver';
 
@@ -77,6 +78,9 @@ async function applyMigrations(connection: SqliteConnection, migrations: string[
       connection.execute(`${migration} PRAGMA user_version = ${index + 1};`),
     );
   }
+  const isUpgraded = version > 0 && version < migrations.length;
+  // This only releases the space of rebuilt tables, so a full disk must not prevent the open.
+  if (isUpgraded) await connection.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);').catch(noop);
 }
 
 /** Runs a query that must return a row. */
