@@ -20,7 +20,7 @@ interface IndexedText {
   sortKey: string;
 }
 
-/** `folded` and `compact` hold the tag, name and title, and `sortKey` the type, tag and title. */
+/** `folded` and `compact` hold the tag, name and title; `sortKey` the type, tag, title and id. */
 export interface ChecklistIndexEntry extends IndexedText {
   checklist: ChecklistSummary;
 }
@@ -53,7 +53,7 @@ export function buildChecklistIndex(checklists: ChecklistSummary[]): ChecklistIn
       checklist,
       folded: joinFields(tag.folded, name.folded, title.folded),
       compact: joinFields(tag.compact, name.compact, title.compact),
-      sortKey: joinFields(type.sortKey, tag.sortKey, title.sortKey),
+      sortKey: joinFields(type.sortKey, tag.sortKey, title.sortKey, checklist.id),
     };
   });
   const locations = uniq(checklists.map((checklist) => checklist.location)).filter(Boolean);

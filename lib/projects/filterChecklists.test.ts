@@ -31,6 +31,15 @@ test('sorts tags in natural order', () => {
   expect(listTags(buildIndex('AHU-10', 'ahu-3', 'AHU-2'))).toEqual(['AHU-2', 'ahu-3', 'AHU-10']);
 });
 
+test('sorts checklists with equal tags and titles by id', () => {
+  const { entriesByKind } = buildIndex(
+    { id: 'b', equipmentTag: 'P-1' },
+    { id: 'a', equipmentTag: 'P-1' },
+  );
+
+  expect(entriesByKind.checklist.map((entry) => entry.checklist.id)).toEqual(['a', 'b']);
+});
+
 test('lists only the selected kind', () => {
   const index = buildIndex('P-1', { equipmentTag: 'P-2', kind: 'functional_test' });
 

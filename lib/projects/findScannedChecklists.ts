@@ -29,7 +29,7 @@ export async function findScannedChecklists(
       return selectChecklistSummaries(
         database,
         `equipmentId IN (SELECT value FROM json_each(?))
-         ORDER BY templates.kind, templates.title`,
+         ORDER BY templates.kind, templates.title, checklists.id`,
         [JSON.stringify(matches.map(({ id }) => id))],
       );
     }
