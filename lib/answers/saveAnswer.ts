@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import {
   assertEditable,
   type ChecklistLock,
@@ -54,7 +56,7 @@ export async function replaceChoices(
 ): Promise<string[]> {
   const answers = await commitAnswers(context, checklistId, async (transaction) => {
     await assertEditable(transaction, checklistId);
-    const keys = questionIds.map((questionId) => ({ checklistId, questionId }));
+    const keys = uniq(questionIds).map((questionId) => ({ checklistId, questionId }));
     const changes: StateChange[] = [];
     for (const oldState of await loadAnswerStates(transaction, keys)) {
       if (computeAnswer(oldState).value !== expectedValue) continue;

@@ -87,6 +87,19 @@ test('replaceChoices counts each changed required answer', async () => {
   expect((await getChecklist(session.database, CHECKLIST_ID)).answeredCount).toBe(3);
 });
 
+test('replaceChoices counts a repeated question id once', async () => {
+  const { session } = await createSyncedSession();
+
+  await replaceChoices(session, {
+    checklistId: CHECKLIST_ID,
+    questionIds: ['doors', 'doors'],
+    expectedValue: null,
+    newValue: 'na',
+  });
+
+  expect((await getChecklist(session.database, CHECKLIST_ID)).answeredCount).toBe(1);
+});
+
 test('a checklist without required questions is complete', () => {
   expect(getProgressFraction({ answeredCount: 0, requiredCount: 0 })).toBe(1);
 });
