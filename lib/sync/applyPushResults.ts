@@ -58,7 +58,7 @@ function groupRecords(results: OutboxResult[]): ServerRecords {
   return {
     checklists: records.filter((record) => 'templateId' in record),
     // A batch can edit one answer several times. Its last record is the current one.
-    answers: uniqBy(answers.reverse(), (answer) => answer.id),
+    answers: uniqBy(answers.reverse(), (answer) => `${answer.checklistId}/${answer.questionId}`),
     photos: records.filter((record) => 'takenBy' in record),
   };
 }
