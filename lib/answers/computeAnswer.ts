@@ -1,7 +1,7 @@
 import type { AnswerRecord, AnswerUpsertItem } from '@/lib/api/types';
-import type { OutboxItemData } from '@/lib/outbox/outboxItems';
+import type { UnsequencedOutboxItem } from '@/lib/outbox/outboxItems';
 
-export type AnswerItem = OutboxItemData<AnswerUpsertItem>;
+export type AnswerItem = UnsequencedOutboxItem<AnswerUpsertItem>;
 export type AnswerField = AnswerUpsertItem['payload']['field'];
 
 /** An answer's value and note. Each has its own revision, author and capture time. */

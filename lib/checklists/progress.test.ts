@@ -3,10 +3,10 @@ import { CHECKLIST_ID, saveValue } from '@/tests/support/session/sessionActions'
 import { createSyncedSession } from '@/tests/support/session/testSession';
 
 import { getChecklist } from './getChecklist';
-import { getProgressFraction, refreshProgress } from './progress';
+import { getProgressFraction, recountProgress } from './progress';
 
 async function recountChecklist({ database }) {
-  await refreshProgress(database, [CHECKLIST_ID]);
+  await recountProgress(database, [CHECKLIST_ID]);
   return getChecklist(database, CHECKLIST_ID);
 }
 

@@ -47,14 +47,14 @@ export function getProgressFraction({
 }
 
 /** Recounts every answer of the checklists. */
-export async function refreshProgress(
+export async function recountProgress(
   transaction: Queryable,
   checklistIds: string[],
 ): Promise<void> {
   await transaction.query(RECOUNT_PROGRESS_SQL, [JSON.stringify(checklistIds)]);
 }
 
-/** Gives the counts that refreshProgress would, without reading the checklist's other answers. */
+/** Gives the counts that recountProgress would, without reading the checklist's other answers. */
 export function adjustProgress(
   transaction: Queryable,
   checklistId: string,

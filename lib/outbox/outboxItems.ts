@@ -11,12 +11,13 @@ interface OutboxItemState {
   error: string | null;
 }
 
-export type OutboxItemData<Request extends OutboxRequest> = Request & OutboxItemState;
+export type UnsequencedOutboxItem<Request extends OutboxRequest> = Request & OutboxItemState;
 
 /** A stored item. The database assigns `sequence`. */
-export type OutboxItem<Request extends OutboxRequest = OutboxRequest> = OutboxItemData<Request> & {
-  sequence: number;
-};
+export type OutboxItem<Request extends OutboxRequest = OutboxRequest> =
+  UnsequencedOutboxItem<Request> & {
+    sequence: number;
+  };
 
 export const OUTBOX_ITEM_COLUMNS: (keyof OutboxItem)[] = [
   'sequence',
@@ -50,7 +51,7 @@ export async function insertOutboxItem<Request extends OutboxRequest>(
   transaction: Queryable,
   request: Request,
   createdAt: string,
-): Promise<OutboxItemData<Request>> {
+): Promise<UnsequencedOutboxItem<Request>> {
   const { id, kind, entityId, payload } = request;
   await transaction.query(
     `INSERT INTO outbox (id, kind, entityId, checklistId, questionId, changeKey, createdAt, payload)

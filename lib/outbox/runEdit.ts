@@ -1,5 +1,5 @@
 import { refreshEditedAnswers } from '@/lib/answers/answerRows';
-import { refreshProgress } from '@/lib/checklists/progress';
+import { recountProgress } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import { deleteOrphanedFiles } from '@/lib/photos/orphanedFiles';
 import { removeInaccessibleData } from '@/lib/projects/removeInaccessibleData';
@@ -17,7 +17,7 @@ export async function runEdit(
   await context.database.runTransaction(async (transaction) => {
     await applyEdit(transaction);
     await refreshEditedAnswers(transaction, [checklistId]);
-    await refreshProgress(transaction, [checklistId]);
+    await recountProgress(transaction, [checklistId]);
     await removeInaccessibleData(transaction);
   });
   context.events.emit('dataChanged', { checklistIds: [checklistId] });

@@ -2,7 +2,7 @@ import { partition, uniq } from 'es-toolkit';
 
 import { refreshEditedAnswers } from '@/lib/answers/answerRows';
 import type { SyncPage } from '@/lib/api/types';
-import { refreshProgress } from '@/lib/checklists/progress';
+import { recountProgress } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import { upsertRows } from '@/lib/database/upsertRows';
 import { deletePhotoRows } from '@/lib/photos/photoRows';
@@ -41,6 +41,6 @@ export async function applyRecords(
     ...[...answers, ...photos].map((record) => record.checklistId),
   ]);
   await refreshEditedAnswers(transaction, checklistIds, dequeuedChecklistIds);
-  await refreshProgress(transaction, checklistIds);
+  await recountProgress(transaction, checklistIds);
   return checklistIds;
 }

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { ChecklistRecord, RowCounts, SyncPage, TemplateRecord } from '@/lib/api/types';
-import { refreshProgress } from '@/lib/checklists/progress';
+import { recountProgress } from '@/lib/checklists/progress';
 import type { Queryable } from '@/lib/database/Database';
 import { upsertRows } from '@/lib/database/upsertRows';
 import {
@@ -65,7 +65,7 @@ async function storeTemplates(transaction: Queryable, templates: TemplateRecord[
   );
   await upsertRows(transaction, SECTIONS, sections);
   await upsertRows(transaction, QUESTIONS, questions);
-  await refreshProgress(
+  await recountProgress(
     transaction,
     checklists.map(({ id }) => id),
   );

@@ -21,7 +21,7 @@ def is_member(project_id: str, user_id: str) -> bool:
 def get_member_ids(project_ids: Collection[str]) -> dict[str, list[str]]:
     """Map each of project_ids to the ids of its current members."""
     statement = select(Membership.project_id, Membership.user_id).order_by(Membership.user_id)
-    return group_by_project(statement, project_ids)
+    return query_active_memberships(statement, project_ids)
 
 
 def get_member_session_ids(project_ids: Collection[str]) -> dict[str, list[str]]:
@@ -29,10 +29,10 @@ def get_member_session_ids(project_ids: Collection[str]) -> dict[str, list[str]]
     statement = select(Membership.project_id, AuthSession.id).join(
         AuthSession, AuthSession.user_id == Membership.user_id
     )
-    return group_by_project(statement, project_ids)
+    return query_active_memberships(statement, project_ids)
 
 
-def group_by_project(
+def query_active_memberships(
     statement: Select[str, str], project_ids: Collection[str]
 ) -> dict[str, list[str]]:
     """Run statement, which selects (project_id, value), on the active memberships."""
