@@ -77,7 +77,6 @@ describe('triggers', () => {
     await session.sync.waitUntilIdle();
 
     await sessionManager.signIn(session.user.email, SIGN_IN_CODE);
-    await session.sync.syncNow();
 
     expect(calls).toEqual(['connect', 'disconnect', 'connect']);
   });

@@ -17,7 +17,7 @@ export interface SyncEngine {
   /** Resolves when no sync and no upload is running. */
   waitUntilIdle(): Promise<void>;
   getState(): SyncState;
-  /** Clears the failure and ends the previous tokens' live connection. The next sync reconnects. */
+  /** Clears the failure and reconnects, because a live connection is bound to one sign-in. */
   handleSignIn(): void;
   stop(): Promise<void>;
 }
@@ -95,6 +95,7 @@ export function createSyncEngine(context: UserContext, tokenManager: TokenManage
     getState: () => state,
     handleSignIn() {
       liveConnection?.disconnect();
+      liveConnection?.connect();
       updateState({ failure: null });
     },
     async stop() {
